@@ -1,0 +1,4 @@
+fn main() {
+    // `embed_migrations!` does not tell Cargo about a new migration directory.
+    println!("cargo:rerun-if-changed=migrations");
+}

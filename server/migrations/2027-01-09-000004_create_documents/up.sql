@@ -1,0 +1,32 @@
+-- A deleted document keeps its rows, because site revisions name its versions.
+CREATE TABLE documents (
+    id BLOB PRIMARY KEY NOT NULL,
+    site_id BLOB NOT NULL REFERENCES sites (id) ON DELETE CASCADE,
+    title TEXT NOT NULL,
+    category TEXT NOT NULL CHECK (category IN ('plan', 'spec', 'safety')),
+    required BOOLEAN NOT NULL CHECK (NOT required OR category = 'safety'),
+    current_version_number INTEGER NOT NULL,
+    edit_version INTEGER NOT NULL,
+    updated_at BIGINT NOT NULL,
+    deleted_at BIGINT
+);
+CREATE INDEX documents_by_site ON documents (site_id, category);
+
+CREATE TABLE document_versions (
+    id BLOB PRIMARY KEY NOT NULL,
+    document_id BLOB NOT NULL REFERENCES documents (id) ON DELETE CASCADE,
+    number INTEGER NOT NULL,
+    media_id BLOB NOT NULL UNIQUE REFERENCES media (id),
+    revision_label TEXT,
+    note TEXT,
+    uploader_name TEXT NOT NULL,
+    created_at BIGINT NOT NULL,
+    UNIQUE (document_id, number)
+);
+
+CREATE TABLE document_views (
+    version_id BLOB NOT NULL REFERENCES document_versions (id) ON DELETE CASCADE,
+    user_id BLOB NOT NULL REFERENCES users (id),
+    opened_at BIGINT NOT NULL,
+    PRIMARY KEY (version_id, user_id)
+);

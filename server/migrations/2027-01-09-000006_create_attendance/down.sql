@@ -1,0 +1,3 @@
+DROP TABLE sms_requests;
+DROP TABLE attendance_events;
+DROP TABLE attendance;

@@ -1,0 +1,3 @@
+//! The on-site board.
+
+pub mod changes;

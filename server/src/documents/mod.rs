@@ -1,0 +1,4 @@
+//! Plans, specifications and safety documents, with their versions.
+
+pub mod models;
+pub mod queries;

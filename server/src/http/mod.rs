@@ -1,0 +1,12 @@
+//! The HTTP server: middleware, the route table and the OpenAPI document.
+
+mod authentication;
+mod downloads;
+mod openapi;
+mod routes;
+mod server;
+
+pub use authentication::CurrentUser;
+pub use downloads::{BinaryBody, build_attachment_header, build_pdf_response};
+pub use openapi::build_openapi;
+pub use server::start_server;

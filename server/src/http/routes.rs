@@ -1,0 +1,33 @@
+use actix_web::middleware::from_fn;
+use actix_web::{HttpResponse, head};
+use utoipa_actix_web::scope;
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use super::authentication::require_access_token;
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.configure(configure_public_routes).service(
+        scope("")
+            .wrap(from_fn(require_access_token))
+            .configure(configure_authenticated_routes),
+    );
+}
+
+fn configure_public_routes(config: &mut ServiceConfig) {
+    config.service(check_reachability);
+    config.configure(crate::accounts::routes::configure_public_routes);
+}
+
+fn configure_authenticated_routes(config: &mut ServiceConfig) {
+    config.configure(crate::accounts::routes::configure_routes);
+    config.configure(crate::media::routes::configure_routes);
+    config.configure(crate::revisions::routes::configure_routes);
+    config.configure(crate::sites::routes::configure_routes);
+}
+
+/// Answer the app's connectivity check
+#[utoipa::path(tag = "server", security(()), responses((status = NO_CONTENT)))]
+#[head("/reachability")]
+async fn check_reachability() -> HttpResponse {
+    HttpResponse::NoContent().finish()
+}

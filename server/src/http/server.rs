@@ -1,0 +1,68 @@
+use std::net::TcpListener;
+
+use actix_web::dev::Server;
+use actix_web::error::JsonPayloadError;
+use actix_web::http::header;
+use actix_web::middleware::{Compress, DefaultHeaders};
+use actix_web::web::{self, Data, JsonConfig, PathConfig, QueryConfig};
+use actix_web::{App, HttpResponse, HttpServer};
+use tracing_actix_web::TracingLogger;
+use utoipa_actix_web::AppExt;
+
+use super::routes::configure_routes;
+use crate::error::{ApiError, ApiResult};
+use crate::limits::MAX_JSON_BYTES;
+use crate::state::AppState;
+
+/// An open WebSocket never finishes by itself, so shutdown waits only this long.
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 5;
+
+pub fn start_server(state: Data<AppState>, listener: TcpListener) -> std::io::Result<Server> {
+    let worker_count = state.config.worker_count.get();
+    let server = HttpServer::new(move || {
+        App::new()
+            .into_utoipa_app()
+            .configure(configure_routes)
+            .into_app()
+            .default_service(web::to(reject_unknown_route))
+            .app_data(state.clone())
+            .app_data(build_json_config())
+            .app_data(build_query_config())
+            .app_data(PathConfig::default().error_handler(|_, _| ApiError::NotFound.into()))
+            .wrap(build_default_headers())
+            .wrap(Compress::default())
+            .wrap(TracingLogger::default())
+    })
+    .workers(worker_count)
+    .tcp_nodelay(true)
+    .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
+    .listen(listener)?;
+    Ok(server.run())
+}
+
+async fn reject_unknown_route() -> ApiResult<HttpResponse> {
+    Err(ApiError::NotFound)
+}
+
+fn build_json_config() -> JsonConfig {
+    JsonConfig::default()
+        .limit(MAX_JSON_BYTES)
+        .error_handler(|error, _| match error {
+            JsonPayloadError::Overflow { .. } | JsonPayloadError::OverflowKnownLength { .. } => {
+                ApiError::BodyTooLarge.into()
+            }
+            other => ApiError::MalformedRequest(other.to_string()).into(),
+        })
+}
+
+fn build_query_config() -> QueryConfig {
+    QueryConfig::default()
+        .error_handler(|error, _| ApiError::MalformedRequest(error.to_string()).into())
+}
+
+/// `no-store` keeps one user's responses out of the HTTP cache that a phone's users share.
+fn build_default_headers() -> DefaultHeaders {
+    DefaultHeaders::new()
+        .add((header::CACHE_CONTROL, "no-store"))
+        .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))
+}

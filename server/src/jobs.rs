@@ -1,0 +1,38 @@
+//! Background jobs. Each job is a function that runs one pass, so tests call it directly.
+
+use std::time::Duration;
+
+use actix_web::web::Data;
+
+use crate::error::ApiResult;
+use crate::state::AppState;
+
+const HOUR: Duration = Duration::from_secs(3600);
+
+/// Starts every job. The first pass runs at once, which catches up after downtime.
+pub fn spawn_jobs(state: &Data<AppState>) {
+    spawn_job(
+        state,
+        HOUR,
+        crate::accounts::service::purge_expired_credentials,
+    );
+}
+
+fn spawn_job<Job>(state: &Data<AppState>, interval: Duration, run_pass: Job)
+where
+    Job: AsyncFn(&AppState) -> ApiResult<()> + 'static,
+{
+    let state = state.clone();
+    actix_web::rt::spawn(async move {
+        loop {
+            if let Err(error) = run_pass(&state).await {
+                tracing::error!(
+                    job = std::any::type_name::<Job>(),
+                    ?error,
+                    "job pass failed"
+                );
+            }
+            tokio::time::sleep(interval).await;
+        }
+    });
+}

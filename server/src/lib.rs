@@ -1,0 +1,23 @@
+//! The Tallygate server. A binary builds an [`state::AppState`] from its clock, SMS sender and
+//! mail transport, then calls [`http::start_server`] and [`jobs::spawn_jobs`].
+
+pub mod accounts;
+pub mod board;
+pub mod clock;
+pub mod config;
+pub mod db;
+pub mod documents;
+pub mod error;
+pub mod http;
+pub mod jobs;
+pub mod limits;
+pub mod media;
+pub mod memberships;
+pub mod messaging;
+pub mod rate_limits;
+pub mod rendering;
+pub mod revisions;
+pub mod sites;
+pub mod state;
+pub mod telemetry;
+pub mod validation;

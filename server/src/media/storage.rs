@@ -1,0 +1,69 @@
+use std::fs::{self, File};
+use std::io;
+use std::path::{Path, PathBuf};
+
+use tempfile::{NamedTempFile, TempPath};
+use tokio::sync::Mutex;
+
+use crate::db::Id;
+
+pub const MEDIA_DIRECTORY_NAME: &str = "media";
+const TEMPORARY_DIRECTORY_NAME: &str = "tmp";
+
+/// The files on disk. Each is named by the id of its `media` row.
+#[derive(Clone)]
+pub struct MediaStorage {
+    media_directory: PathBuf,
+    temporary_directory: PathBuf,
+}
+
+impl MediaStorage {
+    /// Creates the directories and removes temporary files that a crash left behind.
+    pub fn open(data_directory: &Path) -> io::Result<Self> {
+        let media_directory = data_directory.join(MEDIA_DIRECTORY_NAME);
+        let temporary_directory = data_directory.join(TEMPORARY_DIRECTORY_NAME);
+        fs::create_dir_all(&media_directory)?;
+        if temporary_directory.exists() {
+            fs::remove_dir_all(&temporary_directory)?;
+        }
+        fs::create_dir(&temporary_directory)?;
+        Ok(Self {
+            media_directory,
+            temporary_directory,
+        })
+    }
+
+    pub fn get_file_path(&self, media_id: Id) -> PathBuf {
+        self.media_directory.join(media_id.to_string())
+    }
+
+    pub fn temporary_directory(&self) -> &Path {
+        &self.temporary_directory
+    }
+
+    pub fn create_temporary_file(&self) -> io::Result<NamedTempFile> {
+        NamedTempFile::new_in(&self.temporary_directory)
+    }
+
+    /// Moves `file` into place. It is durable on return, so a row may then say that it exists.
+    pub fn store_file(&self, file: TempPath, media_id: Id) -> io::Result<()> {
+        File::open(&file)?.sync_all()?;
+        file.persist(self.get_file_path(media_id))?;
+        File::open(&self.media_directory)?.sync_all()
+    }
+
+    /// Call this after the deletion of the row has committed. A missing file is not an error.
+    pub fn remove_file(&self, media_id: Id) -> io::Result<()> {
+        match fs::remove_file(self.get_file_path(media_id)) {
+            Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(()),
+            result => result,
+        }
+    }
+}
+
+/// Syncs one file at a time: parallel syncs of large files delay the database's own commits.
+pub async fn sync_file_exclusively(file: &tokio::fs::File) -> io::Result<()> {
+    static SYNC_LOCK: Mutex<()> = Mutex::const_new(());
+    let _guard = SYNC_LOCK.lock().await;
+    file.sync_data().await
+}

@@ -1,0 +1,5 @@
+//! A user's role and induction state at a site, and the permission guards that follow from them.
+
+pub mod guards;
+pub mod models;
+pub mod queries;

@@ -1,0 +1,4 @@
+//! Outgoing e-mail and SMS.
+
+pub mod mail;
+pub mod sms;

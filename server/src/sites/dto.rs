@@ -1,0 +1,173 @@
+use jiff::tz::TimeZone;
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use super::models::SiteRow;
+use crate::accounts::contact::parse_email;
+use crate::accounts::models::UserRow;
+use crate::clock::UtcInstant;
+use crate::db::Id;
+use crate::error::{ApiError, ApiResult};
+use crate::limits::{
+    MAX_ADDRESS_LENGTH, MAX_LICENCE_TYPES_PER_SITE, MAX_NAME_LENGTH, MAX_REASON_LENGTH,
+    MAX_REASON_PRESETS_PER_SITE,
+};
+use crate::memberships::models::{InductionState, MembershipRow, Role};
+use crate::validation::{parse_distinct_lines, parse_line};
+
+/// The fields of the site editor.
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SiteDetails {
+    pub name: String,
+    pub address_text: String,
+    /// An IANA name, such as `Australia/Sydney`.
+    pub time_zone: String,
+    pub report_email: String,
+    pub required_licence_types: Vec<String>,
+    pub reason_presets: Vec<String>,
+}
+
+impl SiteDetails {
+    /// Returns the details normalised, or the error of the first invalid field.
+    pub fn validate(&self) -> ApiResult<Self> {
+        Ok(Self {
+            name: parse_line("name", &self.name, MAX_NAME_LENGTH)?,
+            address_text: parse_line("addressText", &self.address_text, MAX_ADDRESS_LENGTH)?,
+            time_zone: parse_time_zone_name(&self.time_zone)?,
+            report_email: parse_email("reportEmail", &self.report_email)?,
+            required_licence_types: parse_distinct_lines(
+                "requiredLicenceTypes",
+                &self.required_licence_types,
+                MAX_LICENCE_TYPES_PER_SITE,
+                MAX_NAME_LENGTH,
+            )?,
+            reason_presets: parse_distinct_lines(
+                "reasonPresets",
+                &self.reason_presets,
+                MAX_REASON_PRESETS_PER_SITE,
+                MAX_REASON_LENGTH,
+            )?,
+        })
+    }
+}
+
+fn parse_time_zone_name(name: &str) -> ApiResult<String> {
+    TimeZone::get(name)
+        .ok()
+        .and_then(|time_zone| time_zone.iana_name().map(str::to_owned))
+        .ok_or_else(|| ApiError::invalid_value("timeZone", "is not an IANA time zone name"))
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct CreateSiteRequest {
+    pub id: Id,
+    #[serde(flatten)]
+    pub details: SiteDetails,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct LookUpSiteRequest {
+    pub code: String,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum SiteStatus {
+    Active,
+    Archived,
+}
+
+/// A site as one member sees it.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Site {
+    pub id: Id,
+    pub name: String,
+    pub address_text: String,
+    pub time_zone: String,
+    pub status: SiteStatus,
+    pub required_licence_types: Vec<String>,
+    pub reason_presets: Vec<String>,
+    pub revision_number: i32,
+    pub created_at: UtcInstant,
+    pub membership: Membership,
+    /// Empty until the caller is inducted.
+    pub managers: Vec<ManagerContact>,
+    /// Null unless the caller manages the site.
+    #[schema(required)]
+    pub settings: Option<SiteSettings>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Membership {
+    pub role: Role,
+    pub is_owner: bool,
+    pub is_blocked: bool,
+    pub induction_state: InductionState,
+    #[schema(required)]
+    pub induction_id: Option<Id>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ManagerContact {
+    pub user_id: Id,
+    pub full_name: String,
+    #[schema(required)]
+    pub mobile: Option<String>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SiteSettings {
+    pub code: String,
+    /// Null after the account that owned the address was deleted.
+    #[schema(required)]
+    pub report_email: Option<String>,
+    pub edit_version: i32,
+}
+
+impl Site {
+    pub fn new(site: SiteRow, membership: &MembershipRow, managers: Vec<UserRow>) -> Self {
+        Self {
+            id: site.id,
+            status: if site.is_archived() {
+                SiteStatus::Archived
+            } else {
+                SiteStatus::Active
+            },
+            name: site.name,
+            address_text: site.address_text,
+            time_zone: site.time_zone,
+            required_licence_types: site.required_licence_types.0,
+            reason_presets: site.reason_presets.0,
+            revision_number: site.revision_number,
+            created_at: site.created_at,
+            membership: Membership {
+                role: membership.role,
+                is_owner: site.owner_id == membership.user_id,
+                is_blocked: membership.is_blocked(),
+                induction_state: membership.induction_state,
+                induction_id: membership.induction_id,
+            },
+            managers: managers.into_iter().map(ManagerContact::from).collect(),
+            settings: membership.is_manager().then_some(SiteSettings {
+                code: site.code,
+                report_email: site.report_email,
+                edit_version: site.edit_version,
+            }),
+        }
+    }
+}
+
+impl From<UserRow> for ManagerContact {
+    fn from(user: UserRow) -> Self {
+        Self {
+            user_id: user.id,
+            full_name: user.full_name,
+            mobile: user.mobile,
+        }
+    }
+}

@@ -1,0 +1,144 @@
+use diesel::prelude::*;
+use jiff::SignedDuration;
+
+use super::codes::{issue_code, normalize_code};
+use super::dto::{CreateSiteRequest, Site};
+use super::models::SiteRow;
+use super::queries;
+use crate::accounts::profile::require_profile;
+use crate::clock::UtcInstant;
+use crate::db::{Id, JsonColumn};
+use crate::error::{ApiError, ApiResult};
+use crate::memberships::models::{MembershipRow, Role};
+use crate::memberships::queries::{find_membership, insert_membership, update_membership};
+use crate::rate_limits::RateLimit;
+use crate::revisions::service::record_revision;
+use crate::state::AppState;
+
+const FAILED_LOOKUP_LIMIT: RateLimit = RateLimit {
+    name: "failed_lookup",
+    max_count: 10,
+    window: SignedDuration::from_hours(1),
+};
+
+pub async fn list_sites(state: &AppState, user_id: Id) -> ApiResult<Vec<Site>> {
+    state
+        .db
+        .read(move |connection| {
+            queries::list_sites_of_user(connection, user_id)?
+                .into_iter()
+                .map(|(site, membership)| build_site(connection, site, &membership))
+                .collect()
+        })
+        .await
+}
+
+pub async fn create_site(
+    state: &AppState,
+    user_id: Id,
+    request: CreateSiteRequest,
+) -> ApiResult<Site> {
+    let now = state.clock.now();
+    state
+        .db
+        .write(move |connection| {
+            if let Some(site) = queries::get_site(connection, request.id).optional()? {
+                let membership = find_membership(connection, site.id, user_id)?
+                    .filter(MembershipRow::is_manager)
+                    .ok_or(ApiError::IdConflict)?;
+                return build_site(connection, site, &membership);
+            }
+            require_profile(connection, user_id)?;
+            let site = insert_new_site(connection, user_id, &request, now)?;
+            let membership = MembershipRow::new(&site, user_id, Role::Manager, now);
+            insert_membership(connection, &membership)?;
+            build_site(connection, site, &membership)
+        })
+        .await
+}
+
+/// Finds the site of `code` and makes the user a member of it.
+pub async fn look_up_site(state: &AppState, user_id: Id, code: &str) -> ApiResult<Site> {
+    let now = state.clock.now();
+    let code = normalize_code(code);
+    // An unknown code is `None` rather than `Err`, so that the counted failure commits.
+    let site = state
+        .db
+        .write(move |connection| {
+            require_profile(connection, user_id)?;
+            FAILED_LOOKUP_LIMIT.check_capacity(connection, &user_id.to_string(), now)?;
+            let Some(site) = queries::find_site_by_code(connection, &code)? else {
+                FAILED_LOOKUP_LIMIT.record_event(connection, &user_id.to_string(), now)?;
+                return Ok(None);
+            };
+            let membership = join_site(connection, &site, user_id, now)?;
+            build_site(connection, site, &membership).map(Some)
+        })
+        .await?;
+    site.ok_or(ApiError::SiteCodeNotFound)
+}
+
+/// Builds the view of `site` that `membership` is permitted to see.
+pub fn build_site(
+    connection: &mut SqliteConnection,
+    site: SiteRow,
+    membership: &MembershipRow,
+) -> ApiResult<Site> {
+    let managers = if membership.has_full_access() {
+        queries::list_managers(connection, site.id)?
+    } else {
+        Vec::new()
+    };
+    Ok(Site::new(site, membership, managers))
+}
+
+fn insert_new_site(
+    connection: &mut SqliteConnection,
+    owner_id: Id,
+    request: &CreateSiteRequest,
+    now: UtcInstant,
+) -> ApiResult<SiteRow> {
+    let details = request.details.validate()?;
+    let site = SiteRow {
+        id: request.id,
+        code: issue_code(connection)?,
+        owner_id,
+        name: details.name,
+        address_text: details.address_text,
+        time_zone: details.time_zone,
+        report_email: Some(details.report_email),
+        required_licence_types: JsonColumn(details.required_licence_types),
+        reason_presets: JsonColumn(details.reason_presets),
+        revision_number: 0,
+        edit_version: 1,
+        created_at: now,
+        archived_at: None,
+    };
+    queries::insert_site(connection, &site)?;
+    Ok(record_revision(connection, site.id, now)?)
+}
+
+fn join_site(
+    connection: &mut SqliteConnection,
+    site: &SiteRow,
+    user_id: Id,
+    now: UtcInstant,
+) -> ApiResult<MembershipRow> {
+    if site.is_archived() {
+        return Err(ApiError::SiteClosed);
+    }
+    match find_membership(connection, site.id, user_id)? {
+        None => Ok(insert_membership(
+            connection,
+            &MembershipRow::new(site, user_id, Role::Worker, now),
+        )?),
+        Some(membership) if membership.is_blocked() => Err(ApiError::MemberBlocked),
+        Some(membership) => Ok(update_membership(
+            connection,
+            &MembershipRow {
+                is_hidden: false,
+                ..membership
+            },
+        )?),
+    }
+}

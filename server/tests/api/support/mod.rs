@@ -1,0 +1,12 @@
+//! The test server, its client, and builders. A test file imports `crate::support::*`.
+
+mod app;
+mod client;
+pub mod files;
+pub mod sites;
+
+pub use app::{TestApp, parse_instant};
+pub use client::{TestResponse, TestUser, assert_error, assert_field_error};
+pub use reqwest::{Method, StatusCode};
+pub use serde_json::{Value, json};
+pub use tallygate_server::db::Id;

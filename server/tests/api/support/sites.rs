@@ -1,0 +1,60 @@
+use super::*;
+
+pub struct TestSite {
+    pub id: Id,
+    pub code: String,
+    /// The owner, Sam Okafor.
+    pub manager: TestUser,
+}
+
+pub fn build_site_request() -> Value {
+    json!({
+        "id": Id::generate(),
+        "name": "Lot 4 Build",
+        "addressText": "18 Quarry Road, Kellyville",
+        "timeZone": "Australia/Sydney",
+        "reportEmail": "office@example.com",
+        "requiredLicenceTypes": [],
+        "reasonPresets": ["Delivery"],
+    })
+}
+
+/// Returns the object `base` with each field of the object `overrides` replaced.
+pub fn merge_json(mut base: Value, overrides: Value) -> Value {
+    base.as_object_mut()
+        .unwrap()
+        .extend(overrides.as_object().unwrap().clone());
+    base
+}
+
+impl TestApp {
+    pub async fn create_site(&self) -> TestSite {
+        self.create_site_with(json!({})).await
+    }
+
+    pub async fn create_site_with(&self, overrides: Value) -> TestSite {
+        let manager = self.create_user("Sam Okafor").await;
+        let site = manager
+            .post("/sites", &merge_json(build_site_request(), overrides))
+            .await
+            .expect_success();
+        TestSite {
+            id: site["id"].as_str().unwrap().parse().unwrap(),
+            code: site["settings"]["code"].as_str().unwrap().to_owned(),
+            manager,
+        }
+    }
+
+    /// Creates a user who has looked up the site's code and is not inducted.
+    pub async fn create_member(&self, site: &TestSite, full_name: &str) -> TestUser {
+        let user = self.create_user(full_name).await;
+        user.look_up_site(&site.code).await.expect_success();
+        user
+    }
+}
+
+impl TestUser {
+    pub async fn look_up_site(&self, code: &str) -> TestResponse {
+        self.post("/sites/lookup", &json!({ "code": code })).await
+    }
+}

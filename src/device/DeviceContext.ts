@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../utils/createRequiredContext';
+import type { Device } from './Device';
+
+export const [DeviceContext, useDevice] =
+  createRequiredContext<Device>('DeviceContext');

@@ -1,0 +1,4 @@
+export const home = {
+  greeting: 'Hi, {{name}}',
+  settings: 'Settings',
+} as const;

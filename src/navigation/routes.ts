@@ -1,0 +1,69 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  MyDays: undefined;
+};
+
+type SiteParams = { siteId: string };
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  // Accounts
+  LogIn: undefined;
+  LogInCode: { contact: string };
+  ProfileLoading: undefined;
+  ProfileSetup: undefined;
+  Settings: undefined;
+
+  // Sites
+  EnterSiteCode: { code: string } | undefined;
+  NewSite: undefined;
+  SiteDetail: SiteParams;
+  SiteEditor: SiteParams;
+  SiteCode: SiteParams;
+  ReportAddress: SiteParams;
+  Notices: SiteParams;
+
+  // Induction
+  Induction: SiteParams;
+  SavedCards: undefined;
+
+  // Reports and people
+  InductionReports: SiteParams;
+  InductionDetail: SiteParams & { inductionId: string };
+  People: SiteParams;
+
+  // A worker's attendance
+  SignIn: SiteParams | undefined;
+  AttendanceDetail: { attendanceId: string };
+  UnsentItems: undefined;
+
+  // The register
+  Register: SiteParams & { tab?: 'board' | 'history' };
+  AllSitesHistory: undefined;
+
+  // Roll calls
+  RollCall: SiteParams;
+
+  // Documents
+  Plans: SiteParams;
+  SafetyDocuments: SiteParams;
+  DocumentManager: SiteParams;
+
+  // The viewer shows the current version unless it is given `versionId`.
+  DocumentViewer: SiteParams & { documentId: string; versionId?: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+export function useStackNavigation() {
+  return useNavigation<NativeStackNavigationProp<StackParams>>();
+}

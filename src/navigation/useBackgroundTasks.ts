@@ -1,0 +1,6 @@
+import { useSitesQuery } from '../services/sites/siteHooks';
+
+/** Work that runs for as long as a user with a profile is logged in, whichever screen is open. */
+export function useBackgroundTasks(): void {
+  useSitesQuery();
+}

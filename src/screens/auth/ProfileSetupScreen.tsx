@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  InlineError,
+  PageTitle,
+  Screen,
+  ScreenHeader,
+} from '../../components';
+import { useSession } from '../../services/session/SessionContext';
+import { ProfileFields } from './ProfileFields';
+import { useProfileForm } from './useProfileForm';
+
+export function ProfileSetupScreen() {
+  const { t } = useTranslation();
+  const { logOut } = useSession();
+  const { form, isSaving, submit } = useProfileForm();
+  const footer = (
+    <>
+      <InlineError message={form.formState.errors.root?.message} />
+      <Button label={t('common.save')} isLoading={isSaving} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen header={<ScreenHeader onBack={logOut} />} footer={footer}>
+      <PageTitle
+        title={t('auth.profile.title')}
+        description={t('auth.profile.description')}
+      />
+      <ProfileFields form={form} />
+    </Screen>
+  );
+}

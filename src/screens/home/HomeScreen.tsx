@@ -1,0 +1,10 @@
+import { Screen } from '../../components';
+import { HomeGreeting } from './HomeGreeting';
+
+export function HomeScreen() {
+  return (
+    <Screen isTab>
+      <HomeGreeting />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+
+export const limits = {
+  "addressLength": 300,
+  "cardNumberLength": 50,
+  "emailLength": 254,
+  "fileBytes": 26214400,
+  "licenceTypesPerSite": 30,
+  "nameLength": 100,
+  "noticeLength": 1000,
+  "noticesPerSite": 200,
+  "reasonLength": 200,
+  "reasonPresetsPerSite": 30,
+  "titleLength": 200
+} as const;

@@ -1,0 +1,828 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+
+export interface paths {
+    "/auth/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send a one-time code to a mobile number or an e-mail address */
+        post: operations["send_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/logout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Revoke the access and refresh tokens of one log-in */
+        post: operations["log_out"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/refresh": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a refresh token for new tokens */
+        post: operations["refresh_login"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a one-time code for tokens */
+        post: operations["log_in"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/capabilities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Describe what this server is configured to do */
+        get: operations["get_capabilities"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the caller's profile */
+        get: operations["get_profile"];
+        /** Save the caller's profile */
+        put: operations["update_profile"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload a PDF, JPEG or PNG of up to 25 MiB */
+        post: operations["upload_media"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{mediaId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a file, with support for `ETag` and `Range` */
+        get: operations["download_media"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reachability": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        /** Answer the app's connectivity check */
+        head: operations["check_reachability"];
+        patch?: never;
+        trace?: never;
+    };
+    "/sites": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's sites, most recently joined first */
+        get: operations["list_sites"];
+        put?: never;
+        /** Create a site that the caller owns and manages */
+        post: operations["create_site"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/lookup": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Find a site by its code and join it */
+        post: operations["look_up_site"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/revision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the site's current notices, safety documents and required licence types */
+        get: operations["get_current_revision"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /**
+         * Format: binary
+         * @description The bytes of a file.
+         */
+        BinaryBody: string;
+        /**
+         * Format: date
+         * @description A date with no time zone, written `2027-01-09`.
+         */
+        CalendarDate: string;
+        Capabilities: {
+            /** @description When false, log-in is by e-mail only and sign-off requests are unavailable. */
+            isSmsAvailable: boolean;
+        };
+        CreateSiteRequest: components["schemas"]["SiteDetails"] & {
+            id: components["schemas"]["Id"];
+        };
+        /**
+         * @description The cause of an error response.
+         * @enum {string}
+         */
+        ErrorCode: "required" | "too_long" | "too_many" | "invalid_value" | "malformed_request" | "body_too_large" | "request_timeout" | "unauthenticated" | "forbidden" | "not_found" | "id_conflict" | "edit_conflict" | "rate_limited" | "internal" | "invalid_mobile" | "invalid_email" | "code_incorrect" | "code_expired" | "contact_in_use" | "verification_required" | "sms_unavailable" | "sms_country_not_allowed" | "sms_failed" | "email_failed" | "site_code_not_found" | "site_closed" | "site_has_records" | "member_blocked" | "induction_required" | "file_empty" | "file_too_large" | "file_type_unsupported" | "file_damaged" | "file_password_protected" | "image_too_large" | "upload_quota_exceeded" | "card_expired" | "licence_missing" | "document_not_opened" | "signature_empty" | "departure_before_arrival" | "departure_too_late" | "time_in_future" | "not_on_site" | "reminder_too_soon" | "reminder_limit_reached" | "export_too_large";
+        ErrorResponse: {
+            code: components["schemas"]["ErrorCode"];
+            /** @description The request field that caused the error. */
+            field?: string;
+            /** @description The length or count that was exceeded. */
+            limit?: number;
+            /** @description Technical English, for logs and developers. */
+            message: string;
+        };
+        /**
+         * Format: uuid
+         * @description A record's UUID.
+         */
+        Id: string;
+        /** @enum {string} */
+        InductionState: "not_inducted" | "pending_upload" | "inducted";
+        Login: {
+            tokens: components["schemas"]["Tokens"];
+            user: components["schemas"]["User"];
+        };
+        LookUpSiteRequest: {
+            code: string;
+        };
+        ManagerContact: {
+            fullName: string;
+            mobile: string | null;
+            userId: components["schemas"]["Id"];
+        };
+        Membership: {
+            inductionId: components["schemas"]["Id"] | null;
+            inductionState: components["schemas"]["InductionState"];
+            isBlocked: boolean;
+            isOwner: boolean;
+            role: components["schemas"]["Role"];
+        };
+        /** @enum {string} */
+        MimeType: "application/pdf" | "image/jpeg" | "image/png";
+        RefreshTokenRequest: {
+            refreshToken: string;
+        };
+        RevisionContent: {
+            addressText: string;
+            name: string;
+            /** @description In display order: pinned notices first. */
+            notices: components["schemas"]["RevisionNotice"][];
+            requiredLicenceTypes: string[];
+            safetyDocuments: components["schemas"]["RevisionDocument"][];
+        };
+        RevisionDocument: {
+            id: components["schemas"]["Id"];
+            mediaId: components["schemas"]["Id"];
+            mimeType: components["schemas"]["MimeType"];
+            /** Format: int32 */
+            pageCount: number;
+            required: boolean;
+            /** Format: int64 */
+            sizeBytes: number;
+            title: string;
+            versionId: components["schemas"]["Id"];
+            /** Format: int32 */
+            versionNumber: number;
+        };
+        RevisionNotice: {
+            id: components["schemas"]["Id"];
+            pinned: boolean;
+            text: string;
+        };
+        /** @enum {string} */
+        Role: "worker" | "manager";
+        SendCodeRequest: {
+            /** @description An e-mail address, or a mobile number in E.164 form. */
+            contact: string;
+        };
+        /** @description A site as one member sees it. */
+        Site: {
+            addressText: string;
+            createdAt: components["schemas"]["UtcInstant"];
+            id: components["schemas"]["Id"];
+            /** @description Empty until the caller is inducted. */
+            managers: components["schemas"]["ManagerContact"][];
+            membership: components["schemas"]["Membership"];
+            name: string;
+            reasonPresets: string[];
+            requiredLicenceTypes: string[];
+            /** Format: int32 */
+            revisionNumber: number;
+            settings: components["schemas"]["SiteSettings"] | null;
+            status: components["schemas"]["SiteStatus"];
+            timeZone: string;
+        };
+        /** @description The fields of the site editor. */
+        SiteDetails: {
+            addressText: string;
+            name: string;
+            reasonPresets: string[];
+            reportEmail: string;
+            requiredLicenceTypes: string[];
+            /** @description An IANA name, such as `Australia/Sydney`. */
+            timeZone: string;
+        };
+        SiteRevision: components["schemas"]["RevisionContent"] & {
+            /** Format: int32 */
+            number: number;
+        };
+        SiteSettings: {
+            code: string;
+            /** Format: int32 */
+            editVersion: number;
+            /** @description Null after the account that owned the address was deleted. */
+            reportEmail: string | null;
+        };
+        /** @enum {string} */
+        SiteStatus: "active" | "archived";
+        Tokens: {
+            accessToken: string;
+            refreshToken: string;
+        };
+        UpdateProfileRequest: {
+            company: string;
+            email?: string | null;
+            fullName: string;
+            mobile: string;
+            trade: string;
+        };
+        UploadForm: {
+            file: components["schemas"]["BinaryBody"];
+        };
+        UploadedMedia: {
+            id: components["schemas"]["Id"];
+            url: string;
+        };
+        User: {
+            company: string;
+            createdAt: components["schemas"]["UtcInstant"];
+            email: string | null;
+            fullName: string;
+            /** @description False until Profile setup is saved; `fullName`, `company` and `trade` are empty until then. */
+            hasProfile: boolean;
+            id: components["schemas"]["Id"];
+            isEmailVerified: boolean;
+            isMobileVerified: boolean;
+            mobile: string | null;
+            trade: string;
+        };
+        /**
+         * Format: date-time
+         * @description An instant with millisecond precision: RFC 3339 in JSON, an integer in the database.
+         */
+        UtcInstant: string;
+        VerifyCodeRequest: {
+            code: string;
+            contact: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    send_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SendCodeRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    log_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshTokenRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    refresh_login: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshTokenRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Tokens"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    log_in: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VerifyCodeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Login"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_capabilities: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Capabilities"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_profile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_profile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateProfileRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upload_media: {
+        parameters: {
+            query?: {
+                /** @description A random UUID from the client, which makes the upload repeatable. It may name a reserved row. */
+                id?: components["schemas"]["Id"] | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["UploadForm"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UploadedMedia"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    download_media: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                mediaId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "*/*": components["schemas"]["BinaryBody"];
+                };
+            };
+            206: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "*/*": components["schemas"]["BinaryBody"];
+                };
+            };
+            304: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    check_reachability: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    list_sites: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Site"][];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_site: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateSiteRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Site"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    look_up_site: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LookUpSiteRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Site"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_current_revision: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SiteRevision"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}

@@ -1,0 +1,24 @@
+import { queryOptions } from '@tanstack/react-query';
+import type { ApiClient, Schemas } from '../api/types';
+
+export type Site = Schemas['Site'];
+export type SiteRevision = Schemas['SiteRevision'];
+
+export function buildSitesQuery(api: ApiClient) {
+  return queryOptions({
+    queryKey: ['sites'],
+    queryFn: () => api.get('/sites'),
+  });
+}
+
+/** Every query about one site starts with this key, so that they can be invalidated together. */
+export function getSiteKey(siteId: string) {
+  return ['site', siteId] as const;
+}
+
+export function buildRevisionQuery(api: ApiClient, siteId: string) {
+  return queryOptions({
+    queryKey: [...getSiteKey(siteId), 'revision'],
+    queryFn: () => api.get('/sites/{siteId}/revision', { path: { siteId } }),
+  });
+}

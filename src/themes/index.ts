@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './ColorSchemeContext';
+export * from './metrics';
+export * from './typography';

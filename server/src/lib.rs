@@ -16,6 +16,7 @@ pub mod memberships;
 pub mod messaging;
 pub mod rate_limits;
 pub mod rendering;
+pub mod reports;
 pub mod revisions;
 pub mod sites;
 pub mod state;

@@ -190,6 +190,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sites/{siteId}/board": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List everyone who is on the site now */
+        get: operations["get_board"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sites/{siteId}/revision": {
         parameters: {
             query?: never;
@@ -216,6 +233,33 @@ export interface components {
          * @description The bytes of a file.
          */
         BinaryBody: string;
+        /** @description Everyone who is on a site now. */
+        Board: {
+            /** @description The earliest arrival comes first. */
+            entries: components["schemas"]["BoardEntry"][];
+            /** @description The server's time when the list was read. */
+            generatedAt: components["schemas"]["UtcInstant"];
+            /**
+             * Format: int64
+             * @description Arrivals on the site's current date, whether or not they have left.
+             */
+            todayAttendanceCount: number;
+        };
+        BoardEntry: {
+            /** @description The device's time, which is the one to show. */
+            arrivedAt: components["schemas"]["UtcInstant"];
+            attendanceId: components["schemas"]["Id"];
+            company: string;
+            /** @description `arrivedAt` on the server's clock. Time on site counts from here. */
+            effectiveArrivedAt: components["schemas"]["UtcInstant"];
+            fullName: string;
+            /** @description The member's current state, which changes when a pending upload completes. */
+            inductionState: components["schemas"]["InductionState"];
+            mobile: string | null;
+            reason: string;
+            trade: string;
+            userId: components["schemas"]["Id"] | null;
+        };
         /**
          * Format: date
          * @description A date with no time zone, written `2027-01-09`.
@@ -782,6 +826,36 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Site"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_board: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Board"];
                 };
             };
             /** @description The request was refused or failed */

@@ -38,3 +38,13 @@ export function joinSite(
 ): Promise<Schemas['Site']> {
   return user.api.post('/sites/lookup', { body: { code } });
 }
+
+export function archiveSite(
+  manager: ApiUser,
+  siteId: string,
+): Promise<Schemas['Site']> {
+  return manager.api.put('/sites/{siteId}/status', {
+    path: { siteId },
+    body: { status: 'archived' },
+  });
+}

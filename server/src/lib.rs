@@ -14,6 +14,7 @@ pub mod limits;
 pub mod media;
 pub mod memberships;
 pub mod messaging;
+pub mod notices;
 pub mod rate_limits;
 pub mod rendering;
 pub mod reports;

@@ -22,6 +22,7 @@ fn configure_authenticated_routes(config: &mut ServiceConfig) {
     config.configure(crate::accounts::routes::configure_routes);
     config.configure(crate::board::routes::configure_routes);
     config.configure(crate::media::routes::configure_routes);
+    config.configure(crate::notices::routes::configure_routes);
     config.configure(crate::revisions::routes::configure_routes);
     config.configure(crate::sites::routes::configure_routes);
 }

@@ -6,7 +6,7 @@ use crate::clock::UtcInstant;
 use crate::db::schema::sites;
 use crate::db::{Id, JsonColumn};
 
-#[derive(Clone, Queryable, Selectable, Insertable, Identifiable, AsChangeset)]
+#[derive(Clone, PartialEq, Queryable, Selectable, Insertable, Identifiable, AsChangeset)]
 #[diesel(table_name = sites, treat_none_as_null = true)]
 pub struct SiteRow {
     pub id: Id,

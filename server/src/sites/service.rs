@@ -2,9 +2,10 @@ use diesel::prelude::*;
 use jiff::SignedDuration;
 
 use super::codes::{issue_code, normalize_code};
-use super::dto::{CreateSiteRequest, Site};
+use super::dto::Site;
 use super::models::SiteRow;
 use super::queries;
+use super::requests::CreateSiteRequest;
 use crate::accounts::profile::require_profile;
 use crate::clock::UtcInstant;
 use crate::db::{Id, JsonColumn};
@@ -76,6 +77,24 @@ pub async fn look_up_site(state: &AppState, user_id: Id, code: &str) -> ApiResul
         })
         .await?;
     site.ok_or(ApiError::SiteCodeNotFound)
+}
+
+/// Removes a worker's site from their list. The membership and its records stay.
+pub async fn hide_site(state: &AppState, user_id: Id, site_id: Id) -> ApiResult<()> {
+    state
+        .db
+        .write(move |connection| {
+            let membership = find_membership(connection, site_id, user_id)?
+                .filter(|membership| !membership.is_manager())
+                .ok_or(ApiError::Forbidden)?;
+            let hidden_membership = MembershipRow {
+                is_hidden: true,
+                ..membership
+            };
+            update_membership(connection, &hidden_membership)?;
+            Ok(())
+        })
+        .await
 }
 
 /// Builds the view of `site` that `membership` is permitted to see.

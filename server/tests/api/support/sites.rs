@@ -53,6 +53,47 @@ impl TestApp {
     }
 }
 
+impl TestSite {
+    /// Returns the site as its owner sees it.
+    pub async fn get_details(&self) -> Value {
+        let sites = self.manager.get("/sites").await.expect_success();
+        let mut sites = sites.as_array().unwrap().iter();
+        sites
+            .find(|site| site["id"] == json!(self.id))
+            .unwrap()
+            .clone()
+    }
+
+    /// Builds a request that saves the site's current details with `overrides` applied.
+    pub async fn build_update_request(&self, overrides: Value) -> Value {
+        let site = self.get_details().await;
+        let settings = site["settings"].clone();
+        merge_json(merge_json(site, settings), overrides)
+    }
+
+    pub async fn update_details(&self, overrides: Value) -> Value {
+        let request = self.build_update_request(overrides).await;
+        let path = format!("/sites/{}", self.id);
+        self.manager.put(&path, &request).await.expect_success()
+    }
+
+    pub async fn set_status(&self, status: &str) -> Value {
+        let path = format!("/sites/{}/status", self.id);
+        let request = json!({ "status": status });
+        self.manager.put(&path, &request).await.expect_success()
+    }
+
+    pub async fn archive(&self) {
+        self.set_status("archived").await;
+    }
+
+    pub async fn create_notice(&self, text: &str) -> Value {
+        let path = format!("/sites/{}/notices", self.id);
+        let request = json!({ "id": Id::generate(), "text": text, "pinned": false });
+        self.manager.post(&path, &request).await.expect_success()
+    }
+}
+
 impl TestUser {
     pub async fn look_up_site(&self, code: &str) -> TestResponse {
         self.post("/sites/lookup", &json!({ "code": code })).await

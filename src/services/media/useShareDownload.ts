@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import { createRecordId } from '../../utils/ids';
+import { sanitizeFileName } from '../../utils/text';
+import type { PathWith, RequestOptions } from '../api/types';
+import type { UrlParameters } from '../api/urls';
+import { useSession } from '../session/SessionContext';
+
+interface SharedDownload<Path extends PathWith<'get'>> {
+  parameters: RequestOptions<'get', Path> & UrlParameters;
+  /** The name that the recipient sees, with its extension. */
+  fileName: string;
+  /** Defaults to `application/pdf`. */
+  mimeType?: string;
+}
+
+/** A mutation that downloads the file at `apiPath` and opens the share sheet with it. */
+export function useShareDownload<Path extends PathWith<'get'>>(apiPath: Path) {
+  const { device, directories, transfers } = useSession();
+  return useMutation({
+    async mutationFn({
+      parameters,
+      fileName,
+      mimeType = 'application/pdf',
+    }: SharedDownload<Path>) {
+      // The receiving app may read the file after the sheet closes, so it stays until the next launch.
+      const path = `${directories.temporary}/${createRecordId()}`;
+      await transfers.downloadFile(apiPath, parameters, path);
+      await device.sharing.shareFile({
+        path,
+        fileName: sanitizeFileName(fileName),
+        mimeType,
+      });
+    },
+  });
+}

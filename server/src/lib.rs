@@ -15,6 +15,7 @@ pub mod media;
 pub mod memberships;
 pub mod messaging;
 pub mod notices;
+pub mod people;
 pub mod rate_limits;
 pub mod rendering;
 pub mod reports;

@@ -82,6 +82,8 @@ pub enum ApiError {
     SiteHasRecords,
     #[error("the user is blocked from this site")]
     MemberBlocked,
+    #[error("{0}")]
+    MemberConflict(&'static str),
     #[error("the user has not completed this site's induction")]
     InductionRequired,
 

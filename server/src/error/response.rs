@@ -33,6 +33,7 @@ impl ResponseError for ApiError {
             | SiteClosed | SiteHasRecords | NotOnSite | ReminderTooSoon | ReminderLimitReached => {
                 StatusCode::CONFLICT
             }
+            MemberConflict => StatusCode::CONFLICT,
             BodyTooLarge | FileTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             FileTypeUnsupported => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             Required

@@ -3,6 +3,7 @@
 mod app;
 mod client;
 pub mod files;
+pub mod people;
 pub mod sites;
 
 pub use app::{TestApp, parse_instant};

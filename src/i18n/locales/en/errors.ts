@@ -39,6 +39,8 @@ export const errors = {
     site_has_records:
       'This site has inductions or attendance, which must be kept. Archive it instead.',
     member_blocked: 'The site manager has removed your access to this site.',
+    member_conflict:
+      'Another manager has just changed this person’s role or access.',
     induction_required: 'Finish this site’s induction first.',
 
     file_empty: 'This file is empty.',

@@ -138,6 +138,24 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/notices/{noticeId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Change a notice's text or pin */
+        put: operations["update_notice"];
+        post?: never;
+        /** Delete a notice; inductions that showed it keep their copy */
+        delete: operations["delete_notice"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/reachability": {
         parameters: {
             query?: never;
@@ -190,6 +208,24 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sites/{siteId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Change a site's details */
+        put: operations["update_site"];
+        post?: never;
+        /** Delete a site that has no safety records */
+        delete: operations["delete_site"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sites/{siteId}/board": {
         parameters: {
             query?: never;
@@ -207,6 +243,75 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sites/{siteId}/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Replace a site's code; the old one stops working */
+        post: operations["change_site_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/hide": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Remove a site from the calling worker's list, until they enter its code again */
+        post: operations["hide_site"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/notices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a site's rules and notices, pinned ones first */
+        get: operations["list_notices"];
+        put?: never;
+        /** Add a notice at the end of a site's list */
+        post: operations["create_notice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/notices/order": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Set the order of a site's notices */
+        put: operations["reorder_notices"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sites/{siteId}/revision": {
         parameters: {
             query?: never;
@@ -217,6 +322,23 @@ export interface paths {
         /** Get the site's current notices, safety documents and required licence types */
         get: operations["get_current_revision"];
         put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/status": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Archive or restore a site */
+        put: operations["set_site_status"];
         post?: never;
         delete?: never;
         options?: never;
@@ -269,6 +391,15 @@ export interface components {
             /** @description When false, log-in is by e-mail only and sign-off requests are unavailable. */
             isSmsAvailable: boolean;
         };
+        ChangeSiteCodeRequest: {
+            /** @description The code to replace, so that a replay changes nothing. */
+            currentCode: string;
+        };
+        CreateNoticeRequest: {
+            id: components["schemas"]["Id"];
+            pinned: boolean;
+            text: string;
+        };
         CreateSiteRequest: components["schemas"]["SiteDetails"] & {
             id: components["schemas"]["Id"];
         };
@@ -314,8 +445,22 @@ export interface components {
         };
         /** @enum {string} */
         MimeType: "application/pdf" | "image/jpeg" | "image/png";
+        Notice: {
+            /** Format: int32 */
+            editVersion: number;
+            id: components["schemas"]["Id"];
+            pinned: boolean;
+            text: string;
+            updatedAt: components["schemas"]["UtcInstant"];
+        };
         RefreshTokenRequest: {
             refreshToken: string;
+        };
+        ReorderNoticesRequest: {
+            /** @description Every notice of the site, in the new order. */
+            noticeIds: components["schemas"]["Id"][];
+            /** @description The order that the caller last read, to detect a concurrent change. */
+            previousNoticeIds: components["schemas"]["Id"][];
         };
         RevisionContent: {
             addressText: string;
@@ -349,6 +494,9 @@ export interface components {
         SendCodeRequest: {
             /** @description An e-mail address, or a mobile number in E.164 form. */
             contact: string;
+        };
+        SetSiteStatusRequest: {
+            status: components["schemas"]["SiteStatus"];
         };
         /** @description A site as one member sees it. */
         Site: {
@@ -394,12 +542,28 @@ export interface components {
             accessToken: string;
             refreshToken: string;
         };
+        UpdateNoticeRequest: {
+            /**
+             * Format: int32
+             * @description The `editVersion` on which the edit is based.
+             */
+            editVersion: number;
+            pinned: boolean;
+            text: string;
+        };
         UpdateProfileRequest: {
             company: string;
             email?: string | null;
             fullName: string;
             mobile: string;
             trade: string;
+        };
+        UpdateSiteRequest: components["schemas"]["SiteDetails"] & {
+            /**
+             * Format: int32
+             * @description The `settings.editVersion` on which the edit is based.
+             */
+            editVersion: number;
         };
         UploadForm: {
             file: components["schemas"]["BinaryBody"];
@@ -730,6 +894,71 @@ export interface operations {
             };
         };
     };
+    update_notice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                noticeId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateNoticeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Notice"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_notice: {
+        parameters: {
+            query: {
+                /** @description The `editVersion` that the caller last read. */
+                editVersion: number;
+            };
+            header?: never;
+            path: {
+                noticeId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     check_reachability: {
         parameters: {
             query?: never;
@@ -839,6 +1068,68 @@ export interface operations {
             };
         };
     };
+    update_site: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateSiteRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Site"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_site: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_board: {
         parameters: {
             query?: never;
@@ -869,6 +1160,166 @@ export interface operations {
             };
         };
     };
+    change_site_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ChangeSiteCodeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Site"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    hide_site: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_notices: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Notice"][];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_notice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateNoticeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Notice"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    reorder_notices: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReorderNoticesRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Notice"][];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_current_revision: {
         parameters: {
             query?: never;
@@ -886,6 +1337,40 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["SiteRevision"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    set_site_status: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SetSiteStatusRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Site"];
                 };
             };
             /** @description The request was refused or failed */

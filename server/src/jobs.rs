@@ -13,6 +13,11 @@ const HOUR: Duration = Duration::from_secs(3600);
 pub fn spawn_jobs(state: &Data<AppState>) {
     spawn_job(
         state,
+        Duration::from_secs(60),
+        crate::attendance::auto_close::close_overdue_attendance,
+    );
+    spawn_job(
+        state,
         HOUR,
         crate::accounts::service::purge_expired_credentials,
     );

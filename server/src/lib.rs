@@ -2,6 +2,7 @@
 //! mail transport, then calls [`http::start_server`] and [`jobs::spawn_jobs`].
 
 pub mod accounts;
+pub mod attendance;
 pub mod board;
 pub mod clock;
 pub mod config;

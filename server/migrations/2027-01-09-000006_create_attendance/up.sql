@@ -13,9 +13,10 @@ CREATE TABLE attendance (
     -- Device times: these are shown and totalled.
     arrived_at BIGINT NOT NULL,
     departed_at BIGINT CHECK (departed_at - arrived_at BETWEEN 0 AND 48 * 3600000),
-    -- arrived_at corrected by clock_offset_ms. Time limits and ordering use it.
+    -- arrived_at on the server's clock. Time limits and ordering use it.
     effective_arrived_at BIGINT NOT NULL,
     received_at BIGINT NOT NULL,
+    -- The largest error of a device clock that supplied arrived_at or departed_at.
     clock_offset_ms BIGINT NOT NULL,
     is_received_late BOOLEAN NOT NULL,
     -- A manager's name, or NULL when the worker did it.

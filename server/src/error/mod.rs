@@ -122,6 +122,10 @@ pub enum ApiError {
     TimeInFuture { field: String },
     #[error("the attendance record is not open")]
     NotOnSite,
+    #[error("the member already has an open attendance record at this site")]
+    AlreadyOnSite,
+    #[error("the attendance record is voided")]
+    AttendanceVoided,
 
     // Reminders and exports
     #[error("the previous reminder was sent less than 30 minutes ago")]

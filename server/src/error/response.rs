@@ -34,6 +34,7 @@ impl ResponseError for ApiError {
                 StatusCode::CONFLICT
             }
             MemberConflict => StatusCode::CONFLICT,
+            AlreadyOnSite | AttendanceVoided => StatusCode::CONFLICT,
             BodyTooLarge | FileTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             FileTypeUnsupported => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             Required

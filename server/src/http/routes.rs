@@ -20,6 +20,7 @@ fn configure_public_routes(config: &mut ServiceConfig) {
 
 fn configure_authenticated_routes(config: &mut ServiceConfig) {
     config.configure(crate::accounts::routes::configure_routes);
+    config.configure(crate::attendance::routes::configure_routes);
     config.configure(crate::board::routes::configure_routes);
     config.configure(crate::media::routes::configure_routes);
     config.configure(crate::notices::routes::configure_routes);

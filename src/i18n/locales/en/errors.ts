@@ -63,6 +63,8 @@ export const errors = {
     departure_too_late: 'The departure must be within 48 hours of the arrival.',
     time_in_future: 'That time is in the future.',
     not_on_site: 'They’re no longer signed in.',
+    already_on_site: 'They’re already signed in here.',
+    attendance_voided: 'This record has been voided, so it can’t be changed.',
 
     reminder_too_soon: 'Sign-off requests must be at least 30 minutes apart.',
     reminder_limit_reached: 'All 3 sign-off requests have been sent.',

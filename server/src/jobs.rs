@@ -11,6 +11,7 @@ const HOUR: Duration = Duration::from_secs(3600);
 
 /// Starts every job. The first pass runs at once, which catches up after downtime.
 pub fn spawn_jobs(state: &Data<AppState>) {
+    spawn_job(state, HOUR, crate::media::service::purge_unattached_media);
     spawn_job(
         state,
         Duration::from_secs(60),

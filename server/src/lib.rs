@@ -4,12 +4,14 @@
 pub mod accounts;
 pub mod attendance;
 pub mod board;
+pub mod cards;
 pub mod clock;
 pub mod config;
 pub mod db;
 pub mod documents;
 pub mod error;
 pub mod http;
+pub mod inductions;
 pub mod jobs;
 pub mod limits;
 pub mod media;

@@ -21,6 +21,10 @@ pub const MAX_NOTICES_PER_SITE: usize = 200;
 pub const MAX_DOCUMENTS_PER_SITE: usize = 2000;
 pub const MAX_PDF_REGISTER_ROWS: usize = 10_000;
 
+pub const MAX_SAVED_CARDS_PER_USER: usize = 100;
+pub const CARD_EXPIRY_WARNING_DAYS: i64 = 30;
+pub const MIN_SIGNATURE_POINTS: usize = 10;
+
 /// The limits that the app checks too. They reach it through the OpenAPI document.
 pub fn describe_limits() -> Value {
     json!({
@@ -30,6 +34,8 @@ pub fn describe_limits() -> Value {
         "addressLength": MAX_ADDRESS_LENGTH,
         "emailLength": MAX_EMAIL_LENGTH,
         "cardNumberLength": MAX_CARD_NUMBER_LENGTH,
+        "cardExpiryWarningDays": CARD_EXPIRY_WARNING_DAYS,
+        "minSignaturePoints": MIN_SIGNATURE_POINTS,
         "reasonLength": MAX_REASON_LENGTH,
         "noticeLength": MAX_NOTICE_LENGTH,
         "licenceTypesPerSite": MAX_LICENCE_TYPES_PER_SITE,

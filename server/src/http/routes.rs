@@ -22,6 +22,8 @@ fn configure_authenticated_routes(config: &mut ServiceConfig) {
     config.configure(crate::accounts::routes::configure_routes);
     config.configure(crate::attendance::routes::configure_routes);
     config.configure(crate::board::routes::configure_routes);
+    config.configure(crate::cards::routes::configure_routes);
+    config.configure(crate::inductions::routes::configure_routes);
     config.configure(crate::media::routes::configure_routes);
     config.configure(crate::notices::routes::configure_routes);
     config.configure(crate::people::routes::configure_routes);

@@ -2,6 +2,7 @@
 
 pub mod dto;
 pub mod models;
+pub mod photos;
 pub mod queries;
 pub mod routes;
 pub mod service;

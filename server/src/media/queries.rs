@@ -1,6 +1,6 @@
 use diesel::prelude::*;
 
-use super::models::MediaRow;
+use super::models::{MediaRow, OwnerKind};
 use crate::clock::UtcInstant;
 use crate::db::Id;
 use crate::db::schema::media;
@@ -33,4 +33,20 @@ pub fn list_uploads_since(
         .order(media::stored_at)
         .select((media::stored_at.assume_not_null(), media::size_bytes))
         .load(connection)
+}
+
+pub fn delete_media(connection: &mut SqliteConnection, media_id: Id) -> QueryResult<usize> {
+    diesel::delete(media::table.find(media_id)).execute(connection)
+}
+
+/// Returns the ids of the deleted rows.
+pub fn delete_unattached_media_created_before(
+    connection: &mut SqliteConnection,
+    cutoff: UtcInstant,
+) -> QueryResult<Vec<Id>> {
+    diesel::delete(media::table)
+        .filter(media::owner_kind.eq(OwnerKind::Unattached))
+        .filter(media::created_at.lt(cutoff))
+        .returning(media::id)
+        .get_results(connection)
 }

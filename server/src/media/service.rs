@@ -4,12 +4,16 @@ use jiff::SignedDuration;
 
 use super::models::{MediaRow, MimeType, OwnerKind};
 use super::queries;
+use super::storage::MediaStorage;
 use super::upload_stream::receive_file;
+use crate::cards::queries::find_submitted_card_by_photo;
+use crate::cards::saved_cards::save_submitted_card;
 use crate::clock::UtcInstant;
 use crate::db::Id;
 use crate::documents::models::DocumentCategory;
 use crate::documents::queries::get_category_of_media;
 use crate::error::{ApiError, ApiResult};
+use crate::inductions::completion::complete_induction_if_uploaded;
 use crate::limits::MAX_DAILY_UPLOAD_BYTES;
 use crate::memberships::guards::{require_full_access, require_manager, require_member};
 use crate::rate_limits::count_seconds_until;
@@ -17,6 +21,7 @@ use crate::rendering::UploadPurpose;
 use crate::state::AppState;
 
 const QUOTA_WINDOW: SignedDuration = SignedDuration::from_hours(24);
+const UNATTACHED_MEDIA_LIFETIME: SignedDuration = SignedDuration::from_hours(7 * 24);
 
 /// Stores the uploaded file as `media_id`. A replay changes nothing.
 pub async fn upload_media(
@@ -43,12 +48,12 @@ pub async fn upload_media(
     let prepared_file = state.renderer.prepare_upload(&file, purpose).await?;
 
     let storage = state.media_storage.clone();
-    state
+    let replaced_media_id = state
         .db
         .write(move |connection| {
             let target = get_upload_target(connection, user_id, media_id, now)?;
             if target.is_stored() {
-                return Ok(());
+                return Ok(None);
             }
             storage.store_file(file, media_id)?;
             let stored_media = MediaRow {
@@ -59,9 +64,27 @@ pub async fn upload_media(
                 ..target
             };
             queries::upsert_media(connection, &stored_media)?;
-            Ok(())
+            update_evidence_owner(connection, &storage, &stored_media, now)
         })
-        .await
+        .await?;
+    if let Some(site_id) = target.site_id {
+        state.board_changes.notify_site(site_id);
+    }
+    Ok(state.media_storage.remove_files(replaced_media_id)?)
+}
+
+/// Deletes uploads that no record has attached within 7 days.
+pub async fn purge_unattached_media(state: &AppState) -> ApiResult<()> {
+    let cutoff = state.clock.now() - UNATTACHED_MEDIA_LIFETIME;
+    let media_ids = state
+        .db
+        .write(move |connection| {
+            Ok(queries::delete_unattached_media_created_before(
+                connection, cutoff,
+            )?)
+        })
+        .await?;
+    Ok(state.media_storage.remove_files(media_ids)?)
 }
 
 /// Checks that the user may read `media_id`, and returns the file's type.
@@ -78,6 +101,25 @@ pub async fn authorize_download(
             media.mime_type.ok_or(ApiError::NotFound)
         })
         .await
+}
+
+/// Completes the induction and saves the card that were waiting for the file of `media`.
+///
+/// Returns the id of a saved card's photo that this replaced.
+fn update_evidence_owner(
+    connection: &mut SqliteConnection,
+    storage: &MediaStorage,
+    media: &MediaRow,
+    now: UtcInstant,
+) -> ApiResult<Option<Id>> {
+    let (OwnerKind::Evidence, Some(site_id)) = (media.owner_kind, media.site_id) else {
+        return Ok(None);
+    };
+    complete_induction_if_uploaded(connection, site_id, media.uploader_id, now)?;
+    match find_submitted_card_by_photo(connection, media.id)? {
+        Some(card) => save_submitted_card(connection, storage, media.uploader_id, card, now),
+        None => Ok(None),
+    }
 }
 
 fn require_read_access(

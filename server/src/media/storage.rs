@@ -52,12 +52,25 @@ impl MediaStorage {
         File::open(&self.media_directory)?.sync_all()
     }
 
+    /// The copy is durable on return.
+    pub fn copy_file(&self, source_id: Id, target_id: Id) -> io::Result<()> {
+        let file = self.create_temporary_file()?.into_temp_path();
+        fs::copy(self.get_file_path(source_id), &file)?;
+        self.store_file(file, target_id)
+    }
+
     /// Call this after the deletion of the row has committed. A missing file is not an error.
     pub fn remove_file(&self, media_id: Id) -> io::Result<()> {
         match fs::remove_file(self.get_file_path(media_id)) {
             Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(()),
             result => result,
         }
+    }
+
+    pub fn remove_files(&self, media_ids: impl IntoIterator<Item = Id>) -> io::Result<()> {
+        media_ids
+            .into_iter()
+            .try_for_each(|media_id| self.remove_file(media_id))
     }
 }
 

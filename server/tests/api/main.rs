@@ -4,6 +4,7 @@
 
 mod support;
 
+mod induction_submission;
 mod media;
 mod one_time_codes;
 mod profile;

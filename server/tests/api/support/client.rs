@@ -69,7 +69,7 @@ pub struct TestUser {
     pub tokens: RefCell<Tokens>,
     base_url: String,
     http_client: reqwest::Client,
-    state: Data<AppState>,
+    pub(super) state: Data<AppState>,
 }
 
 impl TestUser {

@@ -3,6 +3,7 @@
 mod app;
 mod client;
 pub mod files;
+pub mod inductions;
 pub mod people;
 pub mod sites;
 

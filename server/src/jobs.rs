@@ -4,6 +4,7 @@ use std::time::Duration;
 
 use actix_web::web::Data;
 
+use crate::documents::thumbnails::render_pending_thumbnails;
 use crate::error::ApiResult;
 use crate::state::AppState;
 
@@ -17,6 +18,7 @@ pub fn spawn_jobs(state: &Data<AppState>) {
         Duration::from_secs(60),
         crate::attendance::auto_close::close_overdue_attendance,
     );
+    spawn_job(state, Duration::from_secs(1), render_pending_thumbnails);
     spawn_job(
         state,
         HOUR,

@@ -9,6 +9,8 @@ pub const MAX_IMAGE_PIXELS: u64 = 100_000_000;
 
 pub const MAX_NAME_LENGTH: usize = 100;
 pub const MAX_TITLE_LENGTH: usize = 200;
+pub const MAX_REVISION_LABEL_LENGTH: usize = 12;
+pub const MAX_VERSION_NOTE_LENGTH: usize = 200;
 pub const MAX_ADDRESS_LENGTH: usize = 300;
 pub const MAX_EMAIL_LENGTH: usize = 254;
 pub const MAX_CARD_NUMBER_LENGTH: usize = 50;
@@ -31,6 +33,8 @@ pub fn describe_limits() -> Value {
         "fileBytes": MAX_FILE_BYTES,
         "nameLength": MAX_NAME_LENGTH,
         "titleLength": MAX_TITLE_LENGTH,
+        "revisionLabelLength": MAX_REVISION_LABEL_LENGTH,
+        "versionNoteLength": MAX_VERSION_NOTE_LENGTH,
         "addressLength": MAX_ADDRESS_LENGTH,
         "emailLength": MAX_EMAIL_LENGTH,
         "cardNumberLength": MAX_CARD_NUMBER_LENGTH,

@@ -21,8 +21,12 @@ CREATE TABLE document_versions (
     note TEXT,
     uploader_name TEXT NOT NULL,
     created_at BIGINT NOT NULL,
+    -- A media id. With a second foreign key to media, Diesel would not infer the tables' join.
+    thumbnail_media_id BLOB UNIQUE,
+    is_thumbnail_pending BOOLEAN NOT NULL,
     UNIQUE (document_id, number)
 );
+CREATE INDEX document_versions_by_pending_thumbnail ON document_versions (created_at) WHERE is_thumbnail_pending;
 
 CREATE TABLE document_views (
     version_id BLOB NOT NULL REFERENCES document_versions (id) ON DELETE CASCADE,
@@ -30,3 +34,4 @@ CREATE TABLE document_views (
     opened_at BIGINT NOT NULL,
     PRIMARY KEY (version_id, user_id)
 );
+CREATE INDEX document_views_by_user ON document_views (user_id);

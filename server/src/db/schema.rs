@@ -65,6 +65,8 @@ diesel::table! {
         note -> Nullable<Text>,
         uploader_name -> Text,
         created_at -> BigInt,
+        thumbnail_media_id -> Nullable<Binary>,
+        is_thumbnail_pending -> Bool,
     }
 }
 

@@ -24,6 +24,7 @@ fn configure_authenticated_routes(config: &mut ServiceConfig) {
     config.configure(crate::board::routes::configure_routes);
     config.configure(crate::cards::routes::configure_routes);
     config.configure(crate::inductions::routes::configure_routes);
+    config.configure(crate::documents::routes::configure_routes);
     config.configure(crate::media::routes::configure_routes);
     config.configure(crate::notices::routes::configure_routes);
     config.configure(crate::people::routes::configure_routes);

@@ -5,6 +5,7 @@ mod file_names;
 mod job;
 mod pdf;
 mod renderer;
+mod thumbnail;
 mod uploads;
 
 pub use file_names::sanitize_file_name;

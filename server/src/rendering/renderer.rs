@@ -11,6 +11,7 @@ use super::job::RenderJob;
 use super::pdf::PdfRequest;
 use super::uploads::{FileRefusal, PreparedFile, UploadPurpose};
 use crate::error::ApiResult;
+use crate::media::models::MimeType;
 
 const MAX_CONCURRENT_JOBS: usize = 3;
 const JOB_TIMEOUT: Duration = Duration::from_secs(90);
@@ -44,6 +45,16 @@ impl Renderer {
         let result: Result<PreparedFile, FileRefusal> =
             serde_json::from_slice(&output).context("render process wrote invalid JSON")?;
         Ok(result?)
+    }
+
+    /// Returns a JPEG of the first page of the file at `path`.
+    pub async fn render_thumbnail(
+        &self,
+        path: PathBuf,
+        mime_type: MimeType,
+    ) -> anyhow::Result<Vec<u8>> {
+        self.run_job(&RenderJob::RenderThumbnail { path, mime_type })
+            .await
     }
 
     pub async fn write_pdf(&self, request: PdfRequest) -> anyhow::Result<Vec<u8>> {

@@ -11,5 +11,7 @@ export const limits = {
   "noticesPerSite": 200,
   "reasonLength": 200,
   "reasonPresetsPerSite": 30,
-  "titleLength": 200
+  "revisionLabelLength": 12,
+  "titleLength": 200,
+  "versionNoteLength": 200
 } as const;

@@ -1,3 +1,4 @@
+import { documentCommandHandlers } from '../documents/documentCommands';
 import { mediaCommandHandlers } from '../media/mediaCommands';
 import type { UserServices } from '../session/UserServices';
 import type { CommandHandler } from './CommandHandler';
@@ -5,6 +6,7 @@ import { Outbox } from './Outbox';
 
 /** Every kind of write that goes through the outbox. The keys are stored on the phone. */
 const commandHandlers = {
+  ...documentCommandHandlers,
   ...mediaCommandHandlers,
 };
 

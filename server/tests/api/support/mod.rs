@@ -2,6 +2,7 @@
 
 mod app;
 mod client;
+pub mod documents;
 pub mod files;
 pub mod inductions;
 pub mod people;

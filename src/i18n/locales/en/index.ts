@@ -1,5 +1,6 @@
 export { auth } from './auth';
 export { common } from './common';
+export { documents } from './documents';
 export { errors } from './errors';
 export { home } from './home';
 export { time } from './time';

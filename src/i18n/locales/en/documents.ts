@@ -1,0 +1,4 @@
+export const documents = {
+  revision: 'Rev {{label}}',
+  versionNumber: 'Version {{version}}',
+} as const;

@@ -26,7 +26,9 @@ export function RootNavigator() {
       {isLoggedIn ? (
         <UserNavigator />
       ) : (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, orientation: 'portrait' }}
+        >
           <Stack.Screen name="LogIn" component={LogInScreen} />
           <Stack.Screen name="LogInCode" component={LogInCodeScreen} />
         </Stack.Navigator>

@@ -1,4 +1,4 @@
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 import type { Device, KeyValueStore, Network } from '../../../src/device';
 import { createSecureStorage } from '../createSecureStorage';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';

@@ -1,0 +1,75 @@
+import {
+  copyFile,
+  copyFileAssets,
+  MainBundlePath,
+} from '@dr.pogodin/react-native-fs';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import type { ViewerWebViewProps } from '../components';
+import { memoizeAsync } from './memoizeAsync';
+import { FILES_DIRECTORY, prepareTargetPath, toFileUri } from './paths';
+
+const PAGE_FILE_NAME = 'viewer.html';
+
+/**
+ * Copies the packaged page beside the documents, because iOS grants a WebView one readable
+ * directory, and resolves to its URI. It runs once a launch, so an app update replaces the copy.
+ */
+const installViewerPage = memoizeAsync(async () => {
+  const pagePath = await prepareTargetPath(PAGE_FILE_NAME);
+  if (Platform.OS === 'android') {
+    await copyFileAssets(PAGE_FILE_NAME, pagePath);
+  } else {
+    await copyFile(`${MainBundlePath}/${PAGE_FILE_NAME}`, pagePath);
+  }
+  return toFileUri(pagePath);
+});
+
+export function ViewerWebView({
+  ref,
+  onMessage,
+  directFileUri,
+}: ViewerWebViewProps) {
+  const webViewRef = useRef<WebView>(null);
+  const pageUri = useAsyncValue(installViewerPage);
+  // The system kills the web process under memory pressure, and Android cannot reuse its WebView.
+  const [terminationCount, setTerminationCount] = useState(0);
+  const remountWebView = () => setTerminationCount(count => count + 1);
+
+  useImperativeHandle(ref, () => ({
+    postMessage: message => webViewRef.current?.postMessage(message),
+  }));
+
+  const uri = directFileUri ?? pageUri;
+  if (!uri) {
+    return null;
+  }
+  return (
+    <WebView
+      key={`${uri}:${terminationCount}`}
+      ref={webViewRef}
+      source={{ uri }}
+      originWhitelist={['file://*']}
+      allowFileAccess
+      allowFileAccessFromFileURLs
+      allowingReadAccessToURL={toFileUri(FILES_DIRECTORY)}
+      allowsLinkPreview={false}
+      bounces={false}
+      overScrollMode="never"
+      setBuiltInZoomControls={false}
+      textZoom={100}
+      webviewDebuggingEnabled={__DEV__}
+      onMessage={event => onMessage(event.nativeEvent.data)}
+      onRenderProcessGone={remountWebView}
+      onContentProcessDidTerminate={remountWebView}
+      style={styles.webView}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The default is white, which flashes in the dark theme while the page loads.
+  webView: { backgroundColor: 'transparent' },
+});

@@ -17,6 +17,7 @@ export function buildViteConfig(
   return {
     configFile: false,
     root: path.resolve('dev/preview'),
+    publicDir: path.resolve('viewer/build'),
     cacheDir: path.resolve('node_modules/.vite'),
     mode,
     logLevel: 'error',

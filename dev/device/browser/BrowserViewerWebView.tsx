@@ -1,5 +1,20 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import type { ViewerWebViewProps } from '../../../src/device';
+import { useAsyncValue } from '../../../src/hooks/useAsyncValue';
+
+/** What react-native-webview provides to a page before the page's own scripts run. */
+const BRIDGE_HTML = `<!doctype html><script>
+  window.ReactNativeWebView = { postMessage: message => parent.postMessage(message) };
+</script>`;
+
+/** Fetched at launch, so that documents open with no network, as they do on a phone. */
+const pageUrlPromise = fetch('/viewer.html').then(async response =>
+  URL.createObjectURL(
+    new Blob([BRIDGE_HTML, await response.blob()], { type: 'text/html' }),
+  ),
+);
+
+const getPageUrl = () => pageUrlPromise;
 
 export function BrowserViewerWebView({
   ref,
@@ -7,10 +22,11 @@ export function BrowserViewerWebView({
   directFileUri,
 }: ViewerWebViewProps) {
   const frameRef = useRef<HTMLIFrameElement>(null);
+  const pageUrl = useAsyncValue(getPageUrl);
 
   useImperativeHandle(ref, () => ({
     postMessage: message =>
-      frameRef.current?.contentWindow?.postMessage(message, '*'),
+      frameRef.current?.contentWindow?.postMessage(message),
   }));
 
   useEffect(() => {
@@ -24,11 +40,13 @@ export function BrowserViewerWebView({
   }, [onMessage]);
 
   return (
-    <iframe
-      ref={frameRef}
-      title="Document"
-      src={directFileUri}
-      style={{ flex: 1, border: 0 }}
-    />
+    pageUrl && (
+      <iframe
+        ref={frameRef}
+        title="Document"
+        src={directFileUri ?? pageUrl}
+        style={{ flex: 1, minHeight: 0, border: 0 }}
+      />
+    )
   );
 }

@@ -1,0 +1,3 @@
+import { buildViewer } from '../viewer/buildViewer';
+
+await buildViewer();

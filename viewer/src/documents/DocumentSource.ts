@@ -1,0 +1,25 @@
+import type { Bookmark } from '../../../src/services/viewer/messages';
+import type { Rect, Size } from '../geometry';
+
+/** Asks for `region` of a page that is scaled to `scaledSize`. Both are in whole device pixels. */
+export interface RenderRequest {
+  pageIndex: number;
+  scaledSize: Size;
+  region: Rect;
+}
+
+/** A part of a page's text, in UTF-16 code units. */
+export interface TextRange {
+  start: number;
+  length: number;
+}
+
+/** A PDF, an image, or a comparison of two of them. */
+export interface DocumentSource {
+  pageSizes: Size[];
+  bookmarks: Bookmark[];
+  renderRegion(request: RenderRequest): Promise<ImageData>;
+  readText(pageIndex: number): Promise<string>;
+  /** Returns the rectangles of each of `ranges`, in page units. */
+  locateText(pageIndex: number, ranges: TextRange[]): Promise<Rect[][]>;
+}

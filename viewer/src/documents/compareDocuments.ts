@@ -1,0 +1,40 @@
+import { scaleToPixels } from '../geometry';
+import type { DocumentSource, RenderRequest } from './DocumentSource';
+import { createWhitePixels, overlayPixels } from './overlayPixels';
+
+/** Overlays two documents page by page. A page that only one has is wholly added or removed. */
+export function compareDocuments(
+  older: DocumentSource,
+  newer: DocumentSource,
+): DocumentSource {
+  const removedPageSizes = older.pageSizes.slice(newer.pageSizes.length);
+  return {
+    ...newer,
+    pageSizes: [...newer.pageSizes, ...removedPageSizes],
+    async renderRegion(request) {
+      const [olderPixels, newerPixels] = await Promise.all([
+        renderFittedPixels(older, request),
+        renderFittedPixels(newer, request),
+      ]);
+      const pixels = overlayPixels(olderPixels, newerPixels);
+      return new ImageData(pixels, request.region.width);
+    },
+  };
+}
+
+/** Fits the page inside `request.scaledSize`, so that an A3 print lines up with its A1 original. */
+async function renderFittedPixels(
+  source: DocumentSource,
+  request: RenderRequest,
+): Promise<Uint8ClampedArray> {
+  const pageSize = source.pageSizes[request.pageIndex];
+  if (!pageSize) {
+    return createWhitePixels(request.region.width * request.region.height);
+  }
+  const scale = Math.min(
+    request.scaledSize.width / pageSize.width,
+    request.scaledSize.height / pageSize.height,
+  );
+  const scaledSize = scaleToPixels(pageSize, scale);
+  return (await source.renderRegion({ ...request, scaledSize })).data;
+}

@@ -1,0 +1,36 @@
+import { withCanvas } from '../dom';
+import type { DocumentSource, RenderRequest } from './DocumentSource';
+import { readFile } from './readFile';
+
+/** Opens an image as a document of one page. The browser applies its EXIF orientation. */
+export async function openImage(uri: string): Promise<DocumentSource> {
+  const image = new Image();
+  // An image that is loaded straight from `file://` would taint the canvas.
+  const objectUrl = URL.createObjectURL(new Blob([await readFile(uri)]));
+  await new Promise((resolve, reject) => {
+    image.onload = resolve;
+    image.onerror = () => reject(new Error(`cannot decode ${uri}`));
+    image.src = objectUrl;
+  });
+  return {
+    pageSizes: [{ width: image.naturalWidth, height: image.naturalHeight }],
+    bookmarks: [],
+    renderRegion: async request => renderImageRegion(image, request),
+    readText: async () => '',
+    locateText: async () => [],
+  };
+}
+
+function renderImageRegion(
+  image: HTMLImageElement,
+  { scaledSize, region }: RenderRequest,
+): ImageData {
+  return withCanvas(region, context => {
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, region.width, region.height);
+    context.imageSmoothingQuality = 'high';
+    context.translate(-region.x, -region.y);
+    context.drawImage(image, 0, 0, scaledSize.width, scaledSize.height);
+    return context.getImageData(0, 0, region.width, region.height);
+  });
+}

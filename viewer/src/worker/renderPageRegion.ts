@@ -1,0 +1,43 @@
+import type { RenderRequest } from '../documents/DocumentSource';
+import { withBuffer, type Pdfium } from './pdfium';
+
+const BYTES_PER_PIXEL = 4;
+const OPAQUE_WHITE = 0xffffffff;
+const FPDF_BITMAP_BGRA = 4;
+/** Draws annotations, which is how consultants mark up a drawing. */
+const FPDF_ANNOT = 0x01;
+/** Writes RGBA, as a canvas expects. */
+const FPDF_REVERSE_BYTE_ORDER = 0x10;
+
+/** Returns the RGBA pixels of `region`. PDFium skips whatever lies outside it. */
+export function renderPageRegion(
+  api: Pdfium,
+  page: number,
+  { scaledSize, region }: RenderRequest,
+): ArrayBuffer {
+  const { x, y, width, height } = region;
+  const stride = width * BYTES_PER_PIXEL;
+  const byteCount = stride * height;
+  return withBuffer(api, byteCount, pointer => {
+    const bitmap = api.FPDFBitmap_CreateEx(
+      width,
+      height,
+      FPDF_BITMAP_BGRA,
+      pointer,
+      stride,
+    );
+    api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+    api.FPDF_RenderPageBitmap(
+      bitmap,
+      page,
+      -x,
+      -y,
+      scaledSize.width,
+      scaledSize.height,
+      0,
+      FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
+    );
+    api.FPDFBitmap_Destroy(bitmap);
+    return api.pdfium.HEAPU8.slice(pointer, pointer + byteCount).buffer;
+  });
+}

@@ -1,6 +1,76 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 
 export interface paths {
+    "/attendance": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's own records at every site, newest first */
+        get: operations["list_own_attendance"];
+        put?: never;
+        /** Sign in to a site or, as its manager, sign in a member or a visitor */
+        post: operations["sign_in_to_site"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attendance/{attendanceId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get one record with its timeline */
+        get: operations["get_attendance_detail"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Sign off the caller's own record or, as a manager, someone who is on site */
+        patch: operations["sign_off_site"];
+        trace?: never;
+    };
+    "/attendance/{attendanceId}/corrections": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Correct the times or the reason of a record */
+        post: operations["correct_attendance"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attendance/{attendanceId}/void": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Void a mistaken record, which keeps it and its timeline */
+        post: operations["void_attendance"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/code": {
         parameters: {
             query?: never;
@@ -277,6 +347,58 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sites/{siteId}/members": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the site's members, except deleted accounts */
+        get: operations["list_members"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/members/{userId}/block": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** End a worker's access to the site, keeping their records */
+        put: operations["block_member"];
+        post?: never;
+        /** Restore a blocked worker's access */
+        delete: operations["unblock_member"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/members/{userId}/role": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Promote or demote a member, as the owner */
+        put: operations["set_member_role"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sites/{siteId}/notices": {
         parameters: {
             query?: never;
@@ -305,6 +427,23 @@ export interface paths {
         get?: never;
         /** Set the order of a site's notices */
         put: operations["reorder_notices"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/owner": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Make another manager the site's owner, as the owner */
+        put: operations["transfer_ownership"];
         post?: never;
         delete?: never;
         options?: never;
@@ -350,6 +489,90 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** @description One visit. The name, company, trade and induction state are those at sign-in. */
+        Attendance: {
+            arrivedAt: components["schemas"]["UtcInstant"];
+            company: string;
+            departedAt: components["schemas"]["UtcInstant"] | null;
+            /** @description `arrivedAt` on the server's clock. The 12-hour and 18-hour limits count from it. */
+            effectiveArrivedAt: components["schemas"]["UtcInstant"];
+            fullName: string;
+            /** @description A time came from a device whose clock was wrong by more than 5 minutes. */
+            hasClockWarning: boolean;
+            id: components["schemas"]["Id"];
+            inductionState: components["schemas"]["InductionState"];
+            isCorrected: boolean;
+            isReceivedLate: boolean;
+            isVoided: boolean;
+            lastReminderAt: components["schemas"]["UtcInstant"] | null;
+            reason: string;
+            /** Format: int32 */
+            reminderCount: number;
+            siteId: components["schemas"]["Id"];
+            siteName: string;
+            status: components["schemas"]["AttendanceStatus"];
+            timeZone: string;
+            /** @description Empty for a visitor. */
+            trade: string;
+            userId: components["schemas"]["Id"] | null;
+        };
+        AttendanceDetail: {
+            attendance: components["schemas"]["Attendance"];
+            /** @description Whether the caller manages the record's site. */
+            canManage: boolean;
+            /**
+             * Format: int64
+             * @description The largest error of a clock that supplied a time. Positive when that clock was slow.
+             */
+            clockOffsetMs: number;
+            /** @description In the order in which the server received them. */
+            events: components["schemas"]["AttendanceEvent"][];
+            induction: components["schemas"]["AttendanceInduction"] | null;
+            /** @description The attendee's current number. Null in the caller's own record. */
+            mobile: string | null;
+        };
+        AttendanceEvent: {
+            actorId: components["schemas"]["Id"] | null;
+            actorName: string | null;
+            /** Format: int64 */
+            clockOffsetMs: number;
+            id: components["schemas"]["Id"];
+            kind: components["schemas"]["AttendanceEventKind"];
+            newValue: components["schemas"]["AttendanceValues"] | null;
+            note: string | null;
+            /** @description For an arrival or a departure, the time that the device gave. */
+            occurredAt: components["schemas"]["UtcInstant"];
+            oldValue: components["schemas"]["AttendanceValues"] | null;
+            receivedAt: components["schemas"]["UtcInstant"];
+        };
+        /** @enum {string} */
+        AttendanceEventKind: "signed_in" | "signed_off" | "departure_reported" | "closed_overdue" | "closed_superseded" | "closed_received_late" | "closed_account_deleted" | "corrected" | "voided" | "reminder_sent" | "reminder_failed";
+        AttendanceInduction: {
+            completedAt: components["schemas"]["UtcInstant"];
+            id: components["schemas"]["Id"];
+            /** Format: int64 */
+            licenceCount: number;
+        };
+        /** @enum {string} */
+        AttendanceStatus: "on_site" | "signed_off" | "auto_closed";
+        /** @description The mutable fields of a record, before or after an event. */
+        AttendanceValues: {
+            arrivedAt: components["schemas"]["UtcInstant"];
+            departedAt: components["schemas"]["UtcInstant"] | null;
+            reason: string;
+            status: components["schemas"]["AttendanceStatus"];
+        };
+        Attendee: {
+            /** @enum {string} */
+            kind: "member";
+            userId: components["schemas"]["Id"];
+        } | {
+            company: string;
+            fullName: string;
+            /** @enum {string} */
+            kind: "visitor";
+            mobile?: string | null;
+        };
         /**
          * Format: binary
          * @description The bytes of a file.
@@ -395,6 +618,15 @@ export interface components {
             /** @description The code to replace, so that a replay changes nothing. */
             currentCode: string;
         };
+        /** @description An omitted field keeps its value, so a correction never undoes a concurrent change to another. */
+        CorrectAttendanceRequest: {
+            arrivedAt?: components["schemas"]["UtcInstant"] | null;
+            departedAt?: components["schemas"]["UtcInstant"] | null;
+            id: components["schemas"]["Id"];
+            /** @description Why the record is corrected. */
+            note: string;
+            reason?: string | null;
+        };
         CreateNoticeRequest: {
             id: components["schemas"]["Id"];
             pinned: boolean;
@@ -407,7 +639,7 @@ export interface components {
          * @description The cause of an error response.
          * @enum {string}
          */
-        ErrorCode: "required" | "too_long" | "too_many" | "invalid_value" | "malformed_request" | "body_too_large" | "request_timeout" | "unauthenticated" | "forbidden" | "not_found" | "id_conflict" | "edit_conflict" | "rate_limited" | "internal" | "invalid_mobile" | "invalid_email" | "code_incorrect" | "code_expired" | "contact_in_use" | "verification_required" | "sms_unavailable" | "sms_country_not_allowed" | "sms_failed" | "email_failed" | "site_code_not_found" | "site_closed" | "site_has_records" | "member_blocked" | "induction_required" | "file_empty" | "file_too_large" | "file_type_unsupported" | "file_damaged" | "file_password_protected" | "image_too_large" | "upload_quota_exceeded" | "card_expired" | "licence_missing" | "document_not_opened" | "signature_empty" | "departure_before_arrival" | "departure_too_late" | "time_in_future" | "not_on_site" | "reminder_too_soon" | "reminder_limit_reached" | "export_too_large";
+        ErrorCode: "required" | "too_long" | "too_many" | "invalid_value" | "malformed_request" | "body_too_large" | "request_timeout" | "unauthenticated" | "forbidden" | "not_found" | "id_conflict" | "edit_conflict" | "rate_limited" | "internal" | "invalid_mobile" | "invalid_email" | "code_incorrect" | "code_expired" | "contact_in_use" | "verification_required" | "sms_unavailable" | "sms_country_not_allowed" | "sms_failed" | "email_failed" | "site_code_not_found" | "site_closed" | "site_has_records" | "member_blocked" | "member_conflict" | "induction_required" | "file_empty" | "file_too_large" | "file_type_unsupported" | "file_damaged" | "file_password_protected" | "image_too_large" | "upload_quota_exceeded" | "card_expired" | "licence_missing" | "document_not_opened" | "signature_empty" | "departure_before_arrival" | "departure_too_late" | "time_in_future" | "not_on_site" | "already_on_site" | "attendance_voided" | "reminder_too_soon" | "reminder_limit_reached" | "export_too_large";
         ErrorResponse: {
             code: components["schemas"]["ErrorCode"];
             /** @description The request field that caused the error. */
@@ -436,6 +668,19 @@ export interface components {
             mobile: string | null;
             userId: components["schemas"]["Id"];
         };
+        Member: {
+            company: string;
+            fullName: string;
+            inductionId: components["schemas"]["Id"] | null;
+            inductionState: components["schemas"]["InductionState"];
+            isBlocked: boolean;
+            isOwner: boolean;
+            joinedAt: components["schemas"]["UtcInstant"];
+            mobile: string | null;
+            role: components["schemas"]["Role"];
+            trade: string;
+            userId: components["schemas"]["Id"];
+        };
         Membership: {
             inductionId: components["schemas"]["Id"] | null;
             inductionState: components["schemas"]["InductionState"];
@@ -452,6 +697,11 @@ export interface components {
             pinned: boolean;
             text: string;
             updatedAt: components["schemas"]["UtcInstant"];
+        };
+        OwnAttendancePage: {
+            items: components["schemas"]["Attendance"][];
+            nextCursor: components["schemas"]["Id"] | null;
+            open: components["schemas"]["Attendance"] | null;
         };
         RefreshTokenRequest: {
             refreshToken: string;
@@ -495,8 +745,27 @@ export interface components {
             /** @description An e-mail address, or a mobile number in E.164 form. */
             contact: string;
         };
+        SetRoleRequest: {
+            role: components["schemas"]["Role"];
+        };
         SetSiteStatusRequest: {
             status: components["schemas"]["SiteStatus"];
+        };
+        SignInRequest: {
+            arrivedAt: components["schemas"]["UtcInstant"];
+            attendee?: components["schemas"]["Attendee"] | null;
+            /** @description Also the id of the new record. */
+            id: components["schemas"]["Id"];
+            reason: string;
+            /** @description The device's clock when it sent this request. */
+            sentAt: components["schemas"]["UtcInstant"];
+            siteId: components["schemas"]["Id"];
+        };
+        SignOffRequest: {
+            departedAt: components["schemas"]["UtcInstant"];
+            id: components["schemas"]["Id"];
+            /** @description The device's clock when it sent this request. */
+            sentAt: components["schemas"]["UtcInstant"];
         };
         /** @description A site as one member sees it. */
         Site: {
@@ -541,6 +810,9 @@ export interface components {
         Tokens: {
             accessToken: string;
             refreshToken: string;
+        };
+        TransferOwnershipRequest: {
+            userId: components["schemas"]["Id"];
         };
         UpdateNoticeRequest: {
             /**
@@ -594,6 +866,11 @@ export interface components {
             code: string;
             contact: string;
         };
+        VoidAttendanceRequest: {
+            id: components["schemas"]["Id"];
+            /** @description Why the record is voided. */
+            note: string;
+        };
     };
     responses: never;
     parameters: never;
@@ -603,6 +880,201 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    list_own_attendance: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["schemas"]["Id"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OwnAttendancePage"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sign_in_to_site: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Attendance"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_attendance_detail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                attendanceId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AttendanceDetail"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sign_off_site: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                attendanceId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignOffRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Attendance"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    correct_attendance: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                attendanceId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CorrectAttendanceRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Attendance"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    void_attendance: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                attendanceId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VoidAttendanceRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Attendance"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     send_code: {
         parameters: {
             query?: never;
@@ -1222,6 +1694,127 @@ export interface operations {
             };
         };
     };
+    list_members: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Member"][];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    block_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+                userId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    unblock_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+                userId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    set_member_role: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+                userId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SetRoleRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_notices: {
         parameters: {
             query?: never;
@@ -1308,6 +1901,38 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Notice"][];
                 };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    transfer_ownership: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TransferOwnershipRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description The request was refused or failed */
             default: {

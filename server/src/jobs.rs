@@ -19,6 +19,7 @@ pub fn spawn_jobs(state: &Data<AppState>) {
         crate::attendance::auto_close::close_overdue_attendance,
     );
     spawn_job(state, Duration::from_secs(1), render_pending_thumbnails);
+    spawn_job(state, HOUR, crate::http::client_limit::purge_idle_clients);
     spawn_job(
         state,
         HOUR,

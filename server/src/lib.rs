@@ -3,6 +3,7 @@
 
 pub mod accounts;
 pub mod attendance;
+pub mod backup;
 pub mod board;
 pub mod cards;
 pub mod clock;

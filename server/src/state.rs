@@ -10,6 +10,7 @@ use crate::board::changes::BoardChanges;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::db::Database;
+use crate::http::client_limit::{ClientLimiter, create_client_limiter};
 use crate::media::storage::MediaStorage;
 use crate::messaging::mail::Mailer;
 use crate::messaging::sms::SmsSender;
@@ -37,6 +38,7 @@ pub struct AppState {
     pub mailer: Mailer,
     pub access_token_keys: AccessTokenKeys,
     pub code_hasher: CodeHasher,
+    pub client_limiter: ClientLimiter,
     pub board_changes: BoardChanges,
 }
 
@@ -55,6 +57,7 @@ impl AppState {
             mailer: dependencies.mailer,
             access_token_keys: AccessTokenKeys::new(&config.token_secret)?,
             code_hasher: CodeHasher::default(),
+            client_limiter: create_client_limiter(config.client_hourly_limit),
             board_changes: BoardChanges::default(),
             config,
         }))

@@ -48,6 +48,7 @@ impl DevServer {
             &format!("--public-url={url}"),
             &format!("--smtp-url=smtp://{}", smtp.address),
             "--mail-from=Tallygate <sites@example.com>",
+            "--sms-countries=AU,CA,GB,IE,IN,NZ,US",
             "--token-secret=development-only-7f3a21c9-b6e4-4d58-90ab-signing-key",
         ])?;
         let mut dependencies = Dependencies {

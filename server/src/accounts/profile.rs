@@ -1,8 +1,9 @@
 use diesel::SqliteConnection;
 
-use super::contact::{parse_email, parse_mobile};
-use super::dto::{UpdateProfileRequest, User};
+use super::contact::{Contact, parse_email, parse_mobile};
+use super::dto::{UpdateProfileRequest, User, VerifyCodeRequest};
 use super::models::UserRow;
+use super::one_time_codes::consume_code;
 use super::queries;
 use crate::db::Id;
 use crate::error::{ApiError, ApiResult};
@@ -54,6 +55,28 @@ pub async fn update_profile(
                 ..user
             };
             Ok(queries::update_user(connection, &updated_user)?.into())
+        })
+        .await
+}
+
+pub async fn verify_contact(
+    state: &AppState,
+    user_id: Id,
+    request: VerifyCodeRequest,
+) -> ApiResult<User> {
+    let contact = Contact::parse("contact", &request.contact)?;
+    // The code is checked first, so that only the contact's holder learns that it is in use.
+    consume_code(state, &contact, &request.code).await?;
+    state
+        .db
+        .write(move |connection| {
+            let holder = queries::find_user_by_verified_contact(connection, &contact)?;
+            if holder.is_some_and(|holder| holder.id != user_id) {
+                return Err(ApiError::ContactInUse);
+            }
+            let mut user = queries::get_user(connection, user_id)?;
+            user.set_verified_contact(contact);
+            Ok(queries::update_user(connection, &user)?.into())
         })
         .await
 }

@@ -10,6 +10,7 @@ use super::dto::{
 use super::{one_time_codes, profile, service};
 use crate::error::ApiResult;
 use crate::http::CurrentUser;
+use crate::http::client_limit::WithinClientLimit;
 use crate::state::AppState;
 
 pub fn configure_public_routes(config: &mut ServiceConfig) {
@@ -22,7 +23,10 @@ pub fn configure_public_routes(config: &mut ServiceConfig) {
 }
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_profile).service(update_profile);
+    config
+        .service(get_profile)
+        .service(update_profile)
+        .service(verify_contact);
 }
 
 /// Describe what this server is configured to do
@@ -37,7 +41,11 @@ async fn get_capabilities(state: Data<AppState>) -> Json<Capabilities> {
 /// Send a one-time code to a mobile number or an e-mail address
 #[utoipa::path(tag = "accounts", security(()), responses((status = NO_CONTENT)))]
 #[post("/auth/code")]
-async fn send_code(state: Data<AppState>, body: Json<SendCodeRequest>) -> ApiResult<HttpResponse> {
+async fn send_code(
+    state: Data<AppState>,
+    _: WithinClientLimit,
+    body: Json<SendCodeRequest>,
+) -> ApiResult<HttpResponse> {
     one_time_codes::send_code(&state, Contact::parse("contact", &body.contact)?).await?;
     Ok(HttpResponse::NoContent().finish())
 }
@@ -45,7 +53,11 @@ async fn send_code(state: Data<AppState>, body: Json<SendCodeRequest>) -> ApiRes
 /// Exchange a one-time code for tokens
 #[utoipa::path(tag = "accounts", security(()), responses((status = OK, body = Login)))]
 #[post("/auth/verify")]
-async fn log_in(state: Data<AppState>, body: Json<VerifyCodeRequest>) -> ApiResult<Json<Login>> {
+async fn log_in(
+    state: Data<AppState>,
+    _: WithinClientLimit,
+    body: Json<VerifyCodeRequest>,
+) -> ApiResult<Json<Login>> {
     service::log_in(&state, body.into_inner()).await.map(Json)
 }
 
@@ -54,6 +66,7 @@ async fn log_in(state: Data<AppState>, body: Json<VerifyCodeRequest>) -> ApiResu
 #[post("/auth/refresh")]
 async fn refresh_login(
     state: Data<AppState>,
+    _: WithinClientLimit,
     body: Json<RefreshTokenRequest>,
 ) -> ApiResult<Json<Tokens>> {
     service::refresh_login(&state, body.into_inner().refresh_token)
@@ -66,6 +79,7 @@ async fn refresh_login(
 #[post("/auth/logout")]
 async fn log_out(
     state: Data<AppState>,
+    _: WithinClientLimit,
     body: Json<RefreshTokenRequest>,
 ) -> ApiResult<HttpResponse> {
     service::log_out(&state, body.into_inner().refresh_token).await?;
@@ -88,6 +102,19 @@ async fn update_profile(
     body: Json<UpdateProfileRequest>,
 ) -> ApiResult<Json<User>> {
     profile::update_profile(&state, user.id, body.into_inner())
+        .await
+        .map(Json)
+}
+
+/// Verify a mobile number or an e-mail address, which replaces the caller's previous one
+#[utoipa::path(tag = "accounts", responses((status = OK, body = User)))]
+#[post("/me/contacts")]
+async fn verify_contact(
+    state: Data<AppState>,
+    user: CurrentUser,
+    body: Json<VerifyCodeRequest>,
+) -> ApiResult<Json<User>> {
+    profile::verify_contact(&state, user.id, body.into_inner())
         .await
         .map(Json)
 }

@@ -18,6 +18,8 @@ const WRITER_PRAGMAS: &[&str] = &[
     "PRAGMA journal_mode = WAL",
     "PRAGMA synchronous = FULL",
     "PRAGMA foreign_keys = ON",
+    // Erased contacts must not stay readable in free pages.
+    "PRAGMA secure_delete = ON",
 ];
 const READER_PRAGMAS: &[&str] = &["PRAGMA busy_timeout = 5000", "PRAGMA query_only = ON"];
 

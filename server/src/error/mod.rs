@@ -68,6 +68,8 @@ pub enum ApiError {
     SmsUnavailable,
     #[error("the number's country is not in the SMS allowlist")]
     SmsCountryNotAllowed,
+    #[error("the server's daily SMS budget is exhausted")]
+    SmsBudgetExhausted { retry_after_seconds: i64 },
     #[error("the SMS could not be sent")]
     SmsFailed,
     #[error("the e-mail could not be sent")]

@@ -58,7 +58,7 @@ impl ResponseError for ApiError {
             | DepartureTooLate
             | TimeInFuture
             | ExportTooLarge => StatusCode::UNPROCESSABLE_ENTITY,
-            RateLimited | UploadQuotaExceeded => StatusCode::TOO_MANY_REQUESTS,
+            RateLimited | SmsBudgetExhausted | UploadQuotaExceeded => StatusCode::TOO_MANY_REQUESTS,
             Internal => StatusCode::INTERNAL_SERVER_ERROR,
             SmsFailed | EmailFailed => StatusCode::BAD_GATEWAY,
         }
@@ -67,6 +67,9 @@ impl ResponseError for ApiError {
     fn error_response(&self) -> HttpResponse {
         let mut response = HttpResponse::build(self.status_code());
         if let Self::RateLimited {
+            retry_after_seconds,
+        }
+        | Self::SmsBudgetExhausted {
             retry_after_seconds,
         }
         | Self::UploadQuotaExceeded {

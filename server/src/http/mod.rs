@@ -1,8 +1,11 @@
 //! The HTTP server: middleware, the route table and the OpenAPI document.
 
 mod authentication;
+pub mod client_limit;
 mod downloads;
+mod health;
 mod openapi;
+mod request_log;
 mod routes;
 mod server;
 

@@ -1,5 +1,4 @@
 use actix_web::middleware::from_fn;
-use actix_web::{HttpResponse, head};
 use utoipa_actix_web::scope;
 use utoipa_actix_web::service_config::ServiceConfig;
 
@@ -14,7 +13,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 }
 
 fn configure_public_routes(config: &mut ServiceConfig) {
-    config.service(check_reachability);
+    config.configure(super::health::configure_public_routes);
     config.configure(crate::accounts::routes::configure_public_routes);
 }
 
@@ -30,11 +29,4 @@ fn configure_authenticated_routes(config: &mut ServiceConfig) {
     config.configure(crate::people::routes::configure_routes);
     config.configure(crate::revisions::routes::configure_routes);
     config.configure(crate::sites::routes::configure_routes);
-}
-
-/// Answer the app's connectivity check
-#[utoipa::path(tag = "server", security(()), responses((status = NO_CONTENT)))]
-#[head("/reachability")]
-async fn check_reachability() -> HttpResponse {
-    HttpResponse::NoContent().finish()
 }

@@ -3,12 +3,12 @@ use std::net::TcpListener;
 use actix_web::dev::Server;
 use actix_web::error::JsonPayloadError;
 use actix_web::http::header;
-use actix_web::middleware::{Compress, DefaultHeaders};
+use actix_web::middleware::{Compress, DefaultHeaders, from_fn};
 use actix_web::web::{self, Data, JsonConfig, PathConfig, QueryConfig};
 use actix_web::{App, HttpResponse, HttpServer};
-use tracing_actix_web::TracingLogger;
 use utoipa_actix_web::AppExt;
 
+use super::request_log::log_request;
 use super::routes::configure_routes;
 use crate::error::{ApiError, ApiResult};
 use crate::limits::MAX_JSON_BYTES;
@@ -31,7 +31,7 @@ pub fn start_server(state: Data<AppState>, listener: TcpListener) -> std::io::Re
             .app_data(PathConfig::default().error_handler(|_, _| ApiError::NotFound.into()))
             .wrap(build_default_headers())
             .wrap(Compress::default())
-            .wrap(TracingLogger::default())
+            .wrap(from_fn(log_request))
     })
     .workers(worker_count)
     .tcp_nodelay(true)

@@ -21,6 +21,13 @@ pub fn upsert_media(connection: &mut SqliteConnection, row: &MediaRow) -> QueryR
         .get_result(connection)
 }
 
+pub fn list_stored_media_ids(connection: &mut SqliteConnection) -> QueryResult<Vec<Id>> {
+    media::table
+        .filter(media::stored_at.is_not_null())
+        .select(media::id)
+        .load(connection)
+}
+
 /// Returns the time and size of each upload, oldest first.
 pub fn list_uploads_since(
     connection: &mut SqliteConnection,

@@ -1,4 +1,4 @@
-use std::fs::{self, File};
+use std::fs::{self, File, TryLockError};
 use std::io;
 use std::path::{Path, PathBuf};
 
@@ -60,7 +60,13 @@ impl MediaStorage {
     }
 
     /// Call this after the deletion of the row has committed. A missing file is not an error.
+    /// During a backup the file stays, and the retention job removes it later.
     pub fn remove_file(&self, media_id: Id) -> io::Result<()> {
+        let removal_lock = File::open(&self.media_directory)?;
+        match removal_lock.try_lock_shared() {
+            Err(TryLockError::WouldBlock) => return Ok(()),
+            result => result?,
+        }
         match fs::remove_file(self.get_file_path(media_id)) {
             Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(()),
             result => result,
@@ -79,4 +85,11 @@ pub async fn sync_file_exclusively(file: &tokio::fs::File) -> io::Result<()> {
     static SYNC_LOCK: Mutex<()> = Mutex::const_new(());
     let _guard = SYNC_LOCK.lock().await;
     file.sync_data().await
+}
+
+/// Stops every process from removing media files until the returned lock is dropped.
+pub fn suspend_file_removal(data_directory: &Path) -> io::Result<File> {
+    let removal_lock = File::open(data_directory.join(MEDIA_DIRECTORY_NAME))?;
+    removal_lock.lock()?;
+    Ok(removal_lock)
 }

@@ -2,3 +2,4 @@
 
 pub mod mail;
 pub mod sms;
+pub mod sms_webhook;

@@ -4,16 +4,6 @@ use crate::support::*;
 
 const MOBILE: &str = "+61491570156";
 
-async fn request_code(app: &TestApp, contact: &str) -> TestResponse {
-    app.post_without_token("/auth/code", &json!({ "contact": contact }))
-        .await
-}
-
-async fn receive_sms_code(app: &TestApp) -> String {
-    request_code(app, MOBILE).await.expect_success();
-    app.sms.list_messages().await.last().unwrap().text[..6].to_owned()
-}
-
 async fn verify_code(app: &TestApp, contact: &str, code: &str) -> TestResponse {
     app.post_without_token("/auth/verify", &json!({ "contact": contact, "code": code }))
         .await
@@ -33,7 +23,7 @@ async fn submit_wrong_codes(app: &TestApp, count: usize) {
 #[actix_web::test]
 async fn first_log_in_creates_an_account_without_a_profile() {
     let app = TestApp::spawn().await;
-    let code = receive_sms_code(&app).await;
+    let code = app.receive_code(MOBILE).await;
 
     let login = verify_code(&app, MOBILE, &code).await.expect_success();
 
@@ -44,9 +34,7 @@ async fn first_log_in_creates_an_account_without_a_profile() {
 #[actix_web::test]
 async fn email_contact_ignores_case_and_surrounding_spaces() {
     let app = TestApp::spawn().await;
-    request_code(&app, " Mia@Example.com ")
-        .await
-        .expect_success();
+    app.request_code(" Mia@Example.com ").await.expect_success();
     let code = app.smtp.list_emails().await[0].subject[..6].to_owned();
 
     let login = verify_code(&app, "MIA@example.com", &code)
@@ -60,7 +48,7 @@ async fn email_contact_ignores_case_and_surrounding_spaces() {
 async fn mobile_in_national_form_is_rejected() {
     let app = TestApp::spawn().await;
 
-    let response = request_code(&app, "0491 570 156").await;
+    let response = app.request_code("0491 570 156").await;
 
     assert_field_error(&response, "invalid_mobile", "contact");
 }
@@ -76,7 +64,7 @@ async fn mobile_that_repeats_its_country_code_is_accepted() {
 #[actix_web::test]
 async fn code_expires_after_10_minutes() {
     let app = TestApp::spawn().await;
-    let code = receive_sms_code(&app).await;
+    let code = app.receive_code(MOBILE).await;
     app.clock.advance_minutes(10);
 
     let response = verify_code(&app, MOBILE, &code).await;
@@ -87,7 +75,7 @@ async fn code_expires_after_10_minutes() {
 #[actix_web::test]
 async fn five_wrong_attempts_void_the_code() {
     let app = TestApp::spawn().await;
-    let code = receive_sms_code(&app).await;
+    let code = app.receive_code(MOBILE).await;
     submit_wrong_codes(&app, 5).await;
 
     let response = verify_code(&app, MOBILE, &code).await;
@@ -98,9 +86,9 @@ async fn five_wrong_attempts_void_the_code() {
 #[actix_web::test]
 async fn resend_keeps_the_previous_code_valid() {
     let app = TestApp::spawn().await;
-    let first_code = receive_sms_code(&app).await;
+    let first_code = app.receive_code(MOBILE).await;
     app.clock.advance_minutes(1);
-    receive_sms_code(&app).await;
+    app.receive_code(MOBILE).await;
 
     let response = verify_code(&app, MOBILE, &first_code).await;
 
@@ -110,9 +98,9 @@ async fn resend_keeps_the_previous_code_valid() {
 #[actix_web::test]
 async fn using_one_code_consumes_both() {
     let app = TestApp::spawn().await;
-    let first_code = receive_sms_code(&app).await;
+    let first_code = app.receive_code(MOBILE).await;
     app.clock.advance_minutes(1);
-    let second_code = receive_sms_code(&app).await;
+    let second_code = app.receive_code(MOBILE).await;
     verify_code(&app, MOBILE, &first_code)
         .await
         .expect_success();
@@ -125,9 +113,9 @@ async fn using_one_code_consumes_both() {
 #[actix_web::test]
 async fn second_code_within_30_seconds_is_rate_limited() {
     let app = TestApp::spawn().await;
-    receive_sms_code(&app).await;
+    app.receive_code(MOBILE).await;
 
-    let response = request_code(&app, MOBILE).await;
+    let response = app.request_code(MOBILE).await;
 
     assert_error(&response, StatusCode::TOO_MANY_REQUESTS, "rate_limited");
     assert_eq!(response.headers["retry-after"], "30");
@@ -137,11 +125,11 @@ async fn second_code_within_30_seconds_is_rate_limited() {
 async fn sixth_code_within_an_hour_is_rate_limited() {
     let app = TestApp::spawn().await;
     for _ in 0..5 {
-        receive_sms_code(&app).await;
+        app.receive_code(MOBILE).await;
         app.clock.advance_minutes(1);
     }
 
-    let response = request_code(&app, MOBILE).await;
+    let response = app.request_code(MOBILE).await;
 
     assert_error(&response, StatusCode::TOO_MANY_REQUESTS, "rate_limited");
 }
@@ -150,11 +138,11 @@ async fn sixth_code_within_an_hour_is_rate_limited() {
 async fn twenty_wrong_attempts_in_a_day_lock_the_contact() {
     let app = TestApp::spawn().await;
     for _ in 0..4 {
-        receive_sms_code(&app).await;
+        app.receive_code(MOBILE).await;
         submit_wrong_codes(&app, 5).await;
         app.clock.advance_hours(1);
     }
-    let code = receive_sms_code(&app).await;
+    let code = app.receive_code(MOBILE).await;
 
     let response = verify_code(&app, MOBILE, &code).await;
 
@@ -166,7 +154,7 @@ async fn rejected_sms_is_reported() {
     let app = TestApp::spawn().await;
     app.sms.set_outcome(SmsOutcome::Rejected).await;
 
-    let response = request_code(&app, MOBILE).await;
+    let response = app.request_code(MOBILE).await;
 
     assert_error(&response, StatusCode::BAD_GATEWAY, "sms_failed");
 }
@@ -175,7 +163,7 @@ async fn rejected_sms_is_reported() {
 async fn mobile_log_in_is_unavailable_without_an_sms_sender() {
     let app = TestApp::spawn_with(|_, dependencies| dependencies.sms_sender = None).await;
 
-    let response = request_code(&app, MOBILE).await;
+    let response = app.request_code(MOBILE).await;
 
     assert_error(&response, StatusCode::CONFLICT, "sms_unavailable");
 }

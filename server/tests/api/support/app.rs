@@ -41,11 +41,7 @@ impl TestApp {
         };
         Self {
             server: DevServer::start(options, customize).await.unwrap(),
-            http_client: reqwest::Client::builder()
-                .no_proxy()
-                .tls_certs_only([])
-                .build()
-                .unwrap(),
+            http_client: build_http_client(),
             user_count: Cell::new(0),
             _data_directory: data_directory,
         }
@@ -100,4 +96,13 @@ impl Drop for TestApp {
 
 pub fn parse_instant(text: &str) -> UtcInstant {
     text.parse::<Timestamp>().unwrap().into()
+}
+
+/// Tests use plain HTTP on loopback, so the client skips loading the system's certificates.
+pub fn build_http_client() -> reqwest::Client {
+    reqwest::Client::builder()
+        .no_proxy()
+        .tls_certs_only([])
+        .build()
+        .unwrap()
 }

@@ -3,12 +3,14 @@
 mod app;
 mod client;
 pub mod documents;
+mod codes;
+pub mod command;
 pub mod files;
 pub mod inductions;
 pub mod people;
 pub mod sites;
 
-pub use app::{TestApp, parse_instant};
+pub use app::{TestApp, build_http_client, parse_instant};
 pub use client::{TestResponse, TestUser, assert_error, assert_field_error};
 pub use reqwest::{Method, StatusCode};
 pub use serde_json::{Value, json};

@@ -30,6 +30,7 @@ export const errors = {
 
     sms_unavailable: 'Text messages aren’t set up on this server.',
     sms_country_not_allowed: 'We can’t send text messages to that country.',
+    sms_budget_exhausted: 'No more text messages can be sent today.',
     sms_failed: 'The text message couldn’t be sent. Try again soon.',
     email_failed:
       'The e-mail couldn’t be sent. Check the address and try again.',

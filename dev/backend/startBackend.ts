@@ -49,7 +49,11 @@ export async function startBackend({
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
-  const exit = once(child, 'exit');
+  const stopChild = () => child.kill('SIGINT');
+  process.once('exit', stopChild);
+  const exit = once(child, 'exit').finally(() =>
+    process.off('exit', stopChild),
+  );
   const firstLine = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).once('line', resolve);
     exit.then(
@@ -62,7 +66,7 @@ export async function startBackend({
     ...(JSON.parse(firstLine) as BackendUrls),
     processId: Number(child.pid),
     async stop() {
-      child.kill('SIGINT');
+      stopChild();
       await exit;
     },
   };

@@ -2,10 +2,12 @@
 
 export const limits = {
   "addressLength": 300,
+  "cardExpiryWarningDays": 30,
   "cardNumberLength": 50,
   "emailLength": 254,
   "fileBytes": 26214400,
   "licenceTypesPerSite": 30,
+  "minSignaturePoints": 10,
   "nameLength": 100,
   "noticeLength": 1000,
   "noticesPerSite": 200,

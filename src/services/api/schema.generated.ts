@@ -156,6 +156,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check that the database accepts a write transaction and that the data directory is writable */
+        get: operations["check_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inductions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Submit an induction. It stays `pending_upload` until its photos and signature are uploaded */
+        post: operations["submit_induction"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me": {
         parameters: {
             query?: never;
@@ -168,6 +202,58 @@ export interface paths {
         /** Save the caller's profile */
         put: operations["update_profile"];
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/cards": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's saved cards, safety card first */
+        get: operations["list_saved_cards"];
+        put?: never;
+        /** Save a card to the caller's account, replacing any of the same type */
+        post: operations["save_card"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/cards/{cardId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete a saved card and its photo. Sites keep their copies */
+        delete: operations["delete_saved_card"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/contacts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Verify a mobile number or an e-mail address, which replaces the caller's previous one */
+        post: operations["verify_contact"];
         delete?: never;
         options?: never;
         head?: never;
@@ -296,6 +382,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sites/{siteId}/acknowledgements": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record that the caller opened a new document version or read changed notices */
+        post: operations["create_acknowledgement"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sites/{siteId}/board": {
         parameters: {
             query?: never;
@@ -313,6 +416,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sites/{siteId}/cards": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Submit a renewed or newly required card to a site where the caller is inducted */
+        post: operations["submit_card"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sites/{siteId}/code": {
         parameters: {
             query?: never;
@@ -324,6 +444,94 @@ export interface paths {
         put?: never;
         /** Replace a site's code; the old one stops working */
         post: operations["change_site_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/document-views": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record that the caller opened a version; repeating it changes nothing */
+        post: operations["record_document_view"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/documents": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the documents that the caller may read: only the safety documents before an induction */
+        get: operations["list_documents"];
+        put?: never;
+        /** Create a document from an uploaded file */
+        post: operations["create_document"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/documents/{documentId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Change a document's title, category and required flag */
+        put: operations["update_document"];
+        post?: never;
+        /** Delete a document; inductions keep the safety document versions that they name */
+        delete: operations["delete_document"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/documents/{documentId}/readers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the members who may read a document, and when each opened its current version */
+        get: operations["list_document_readers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/documents/{documentId}/versions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a document's versions, newest first */
+        get: operations["list_document_versions"];
+        put?: never;
+        /** Make an uploaded file the document's current version */
+        post: operations["add_document_version"];
         delete?: never;
         options?: never;
         head?: never;
@@ -427,6 +635,23 @@ export interface paths {
         get?: never;
         /** Set the order of a site's notices */
         put: operations["reorder_notices"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/outstanding-requirements": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the documents, notices and licences that the site has required since the caller's induction */
+        get: operations["get_outstanding_requirements"];
+        put?: never;
         post?: never;
         delete?: never;
         options?: never;
@@ -614,6 +839,18 @@ export interface components {
             /** @description When false, log-in is by e-mail only and sign-off requests are unavailable. */
             isSmsAvailable: boolean;
         };
+        CardDetails: {
+            expiryDate: components["schemas"]["CalendarDate"] | null;
+            /** @description Null for the safety card. */
+            licenceType: string | null;
+            number: string;
+        };
+        /** @description A card as it is submitted to a site. */
+        CardSubmission: components["schemas"]["CardDetails"] & {
+            /** @description A new random UUID, which is reserved for the photo's upload. */
+            photoMediaId: components["schemas"]["Id"];
+            sourceMediaId?: components["schemas"]["Id"] | null;
+        };
         ChangeSiteCodeRequest: {
             /** @description The code to replace, so that a replay changes nothing. */
             currentCode: string;
@@ -627,6 +864,18 @@ export interface components {
             note: string;
             reason?: string | null;
         };
+        CreateAcknowledgementRequest: {
+            acknowledgedAt: components["schemas"]["UtcInstant"];
+            documentVersionId: components["schemas"]["Id"] | null;
+            id: components["schemas"]["Id"];
+            /** Format: int32 */
+            revisionNumber: number;
+            /** @description The device's clock when it sent this request. */
+            sentAt: components["schemas"]["UtcInstant"];
+        };
+        CreateDocumentRequest: components["schemas"]["DocumentDetails"] & components["schemas"]["NewDocumentVersion"] & {
+            id: components["schemas"]["Id"];
+        };
         CreateNoticeRequest: {
             id: components["schemas"]["Id"];
             pinned: boolean;
@@ -635,11 +884,61 @@ export interface components {
         CreateSiteRequest: components["schemas"]["SiteDetails"] & {
             id: components["schemas"]["Id"];
         };
+        /** @description A document, with the fields of its current version. */
+        Document: components["schemas"]["DocumentVersion"] & {
+            category: components["schemas"]["DocumentCategory"];
+            /** Format: int32 */
+            editVersion: number;
+            id: components["schemas"]["Id"];
+            /** @description Whether the caller has opened the current version. */
+            isOpened: boolean;
+            required: boolean;
+            siteId: components["schemas"]["Id"];
+            title: string;
+            updatedAt: components["schemas"]["UtcInstant"];
+        };
+        /** @enum {string} */
+        DocumentCategory: "plan" | "spec" | "safety";
+        /** @description The fields that a manager can edit. */
+        DocumentDetails: {
+            category: components["schemas"]["DocumentCategory"];
+            /** @description Whether an induction must open it. Only a safety document can be required. */
+            required: boolean;
+            title: string;
+        };
+        /** @description A member who may read a document. */
+        DocumentReader: {
+            company: string;
+            fullName: string;
+            openedAt: components["schemas"]["UtcInstant"] | null;
+            userId: components["schemas"]["Id"];
+        };
+        DocumentVersion: {
+            fileUrl: string;
+            isThumbnailPending: boolean;
+            mediaId: components["schemas"]["Id"];
+            mimeType: components["schemas"]["MimeType"];
+            note: string | null;
+            /** Format: int32 */
+            pageCount: number;
+            revisionLabel: string | null;
+            /** Format: int64 */
+            sizeBytes: number;
+            thumbnailMediaId: components["schemas"]["Id"] | null;
+            uploadedAt: components["schemas"]["UtcInstant"];
+            uploaderName: string;
+            /**
+             * Format: int32
+             * @description Counts uploads from 1. The highest is current, whatever its `revisionLabel`.
+             */
+            version: number;
+            versionId: components["schemas"]["Id"];
+        };
         /**
          * @description The cause of an error response.
          * @enum {string}
          */
-        ErrorCode: "required" | "too_long" | "too_many" | "invalid_value" | "malformed_request" | "body_too_large" | "request_timeout" | "unauthenticated" | "forbidden" | "not_found" | "id_conflict" | "edit_conflict" | "rate_limited" | "internal" | "invalid_mobile" | "invalid_email" | "code_incorrect" | "code_expired" | "contact_in_use" | "verification_required" | "sms_unavailable" | "sms_country_not_allowed" | "sms_failed" | "email_failed" | "site_code_not_found" | "site_closed" | "site_has_records" | "member_blocked" | "member_conflict" | "induction_required" | "file_empty" | "file_too_large" | "file_type_unsupported" | "file_damaged" | "file_password_protected" | "image_too_large" | "upload_quota_exceeded" | "card_expired" | "licence_missing" | "document_not_opened" | "signature_empty" | "departure_before_arrival" | "departure_too_late" | "time_in_future" | "not_on_site" | "already_on_site" | "attendance_voided" | "reminder_too_soon" | "reminder_limit_reached" | "export_too_large";
+        ErrorCode: "required" | "too_long" | "too_many" | "invalid_value" | "malformed_request" | "body_too_large" | "request_timeout" | "unauthenticated" | "forbidden" | "not_found" | "id_conflict" | "edit_conflict" | "rate_limited" | "internal" | "invalid_mobile" | "invalid_email" | "code_incorrect" | "code_expired" | "contact_in_use" | "verification_required" | "sms_unavailable" | "sms_country_not_allowed" | "sms_budget_exhausted" | "sms_failed" | "email_failed" | "site_code_not_found" | "site_closed" | "site_has_records" | "member_blocked" | "member_conflict" | "induction_required" | "file_empty" | "file_too_large" | "file_type_unsupported" | "file_damaged" | "file_password_protected" | "image_too_large" | "upload_quota_exceeded" | "card_expired" | "licence_missing" | "document_not_opened" | "signature_empty" | "departure_before_arrival" | "departure_too_late" | "time_in_future" | "not_on_site" | "already_on_site" | "attendance_voided" | "reminder_too_soon" | "reminder_limit_reached" | "export_too_large";
         ErrorResponse: {
             code: components["schemas"]["ErrorCode"];
             /** @description The request field that caused the error. */
@@ -656,6 +955,8 @@ export interface components {
         Id: string;
         /** @enum {string} */
         InductionState: "not_inducted" | "pending_upload" | "inducted";
+        /** @enum {string} */
+        InductionStatus: "pending_upload" | "complete" | "superseded";
         Login: {
             tokens: components["schemas"]["Tokens"];
             user: components["schemas"]["User"];
@@ -690,6 +991,13 @@ export interface components {
         };
         /** @enum {string} */
         MimeType: "application/pdf" | "image/jpeg" | "image/png";
+        NewDocumentVersion: {
+            /** @description Unattached media that the caller uploaded. */
+            mediaId: components["schemas"]["Id"];
+            note?: string | null;
+            revisionLabel?: string | null;
+            versionId: components["schemas"]["Id"];
+        };
         Notice: {
             /** Format: int32 */
             editVersion: number;
@@ -698,10 +1006,27 @@ export interface components {
             text: string;
             updatedAt: components["schemas"]["UtcInstant"];
         };
+        /** @description What a site's current revision asks for that an inducted worker has not yet provided. */
+        OutstandingRequirements: {
+            /** @description Required documents whose current version has not been acknowledged. */
+            documents: components["schemas"]["RevisionDocument"][];
+            licenceTypes: string[];
+            /** @description Notices that were added or reworded since the last acknowledged ones. */
+            notices: components["schemas"]["RevisionNotice"][];
+            /** Format: int32 */
+            revisionNumber: number;
+        };
         OwnAttendancePage: {
             items: components["schemas"]["Attendance"][];
             nextCursor: components["schemas"]["Id"] | null;
             open: components["schemas"]["Attendance"] | null;
+        };
+        RecordDocumentViewRequest: {
+            /** @description The device's clock when the document had rendered. */
+            openedAt: components["schemas"]["UtcInstant"];
+            /** @description The device's clock when it sent this request. */
+            sentAt: components["schemas"]["UtcInstant"];
+            versionId: components["schemas"]["Id"];
         };
         RefreshTokenRequest: {
             refreshToken: string;
@@ -741,6 +1066,17 @@ export interface components {
         };
         /** @enum {string} */
         Role: "worker" | "manager";
+        SaveCardRequest: {
+            card: components["schemas"]["CardDetails"];
+            id: components["schemas"]["Id"];
+            uploadedMediaId?: components["schemas"]["Id"] | null;
+        };
+        SavedCard: components["schemas"]["CardDetails"] & {
+            id: components["schemas"]["Id"];
+            /** @description The caller's open sites whose newest card of this type has another number or expiry date. */
+            outdatedSiteIds: components["schemas"]["Id"][];
+            photoMediaId: components["schemas"]["Id"];
+        };
         SendCodeRequest: {
             /** @description An e-mail address, or a mobile number in E.164 form. */
             contact: string;
@@ -766,6 +1102,17 @@ export interface components {
             id: components["schemas"]["Id"];
             /** @description The device's clock when it sent this request. */
             sentAt: components["schemas"]["UtcInstant"];
+        };
+        SignaturePoint: {
+            /** Format: double */
+            x: number;
+            /** Format: double */
+            y: number;
+        };
+        SignatureSubmission: {
+            /** @description A new random UUID, which is reserved for the image's upload. */
+            mediaId: components["schemas"]["Id"];
+            strokes: components["schemas"]["SignaturePoint"][][];
         };
         /** @description A site as one member sees it. */
         Site: {
@@ -807,12 +1154,44 @@ export interface components {
         };
         /** @enum {string} */
         SiteStatus: "active" | "archived";
+        SubmitCardRequest: {
+            card: components["schemas"]["CardSubmission"];
+            id: components["schemas"]["Id"];
+            /** @description The device's clock when it sent this request. */
+            sentAt: components["schemas"]["UtcInstant"];
+            submittedAt: components["schemas"]["UtcInstant"];
+        };
+        SubmitInductionRequest: {
+            completedAt: components["schemas"]["UtcInstant"];
+            id: components["schemas"]["Id"];
+            licences: components["schemas"]["CardSubmission"][];
+            openedDocumentIds: components["schemas"]["Id"][];
+            /**
+             * Format: int32
+             * @description The site revision that the worker was shown.
+             */
+            revisionNumber: number;
+            rulesAcknowledgedAt: components["schemas"]["UtcInstant"];
+            safetyCard: components["schemas"]["CardSubmission"];
+            /** @description The device's clock when it sent this request. */
+            sentAt: components["schemas"]["UtcInstant"];
+            signature: components["schemas"]["SignatureSubmission"];
+            siteId: components["schemas"]["Id"];
+        };
+        SubmittedInduction: {
+            id: components["schemas"]["Id"];
+            status: components["schemas"]["InductionStatus"];
+        };
         Tokens: {
             accessToken: string;
             refreshToken: string;
         };
         TransferOwnershipRequest: {
             userId: components["schemas"]["Id"];
+        };
+        UpdateDocumentRequest: components["schemas"]["DocumentDetails"] & {
+            /** Format: int32 */
+            editVersion: number;
         };
         UpdateNoticeRequest: {
             /**
@@ -1227,6 +1606,64 @@ export interface operations {
             };
         };
     };
+    check_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    submit_induction: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SubmitInductionRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SubmittedInduction"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_profile: {
         parameters: {
             query?: never;
@@ -1265,6 +1702,124 @@ export interface operations {
         requestBody: {
             content: {
                 "application/json": components["schemas"]["UpdateProfileRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_saved_cards: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SavedCard"][];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_card: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SaveCardRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_saved_card: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                cardId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    verify_contact: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VerifyCodeRequest"];
             };
         };
         responses: {
@@ -1602,6 +2157,38 @@ export interface operations {
             };
         };
     };
+    create_acknowledgement: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateAcknowledgementRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_board: {
         parameters: {
             query?: never;
@@ -1620,6 +2207,38 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Board"];
                 };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    submit_card: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SubmitCardRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description The request was refused or failed */
             default: {
@@ -1653,6 +2272,263 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Site"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_document_view: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RecordDocumentViewRequest"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_documents: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Document"][];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_document: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateDocumentRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Document"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_document: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+                documentId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UpdateDocumentRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Document"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_document: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+                documentId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_document_readers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+                documentId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DocumentReader"][];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_document_versions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+                documentId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DocumentVersion"][];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    add_document_version: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+                documentId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewDocumentVersion"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Document"];
                 };
             };
             /** @description The request was refused or failed */
@@ -1900,6 +2776,36 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Notice"][];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_outstanding_requirements: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OutstandingRequirements"];
                 };
             };
             /** @description The request was refused or failed */

@@ -1,6 +1,7 @@
 import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { useProfileQuery } from '../services/profile/profileHooks';
+import { viewerScreens } from './groups/viewerScreens';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -20,6 +21,7 @@ export function UserNavigator() {
       {profile?.hasProfile && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          {viewerScreens}
         </>
       )}
     </Stack.Navigator>

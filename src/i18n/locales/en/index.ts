@@ -4,3 +4,4 @@ export { documents } from './documents';
 export { errors } from './errors';
 export { home } from './home';
 export { time } from './time';
+export { viewer } from './viewer';

@@ -18,6 +18,7 @@ export * from './graphics/TallyMark';
 export * from './inputs/CheckboxRow';
 export * from './inputs/Chip';
 export * from './inputs/CodeInput';
+export * from './inputs/DateTimeField';
 export * from './inputs/Field';
 export * from './inputs/FormTextField';
 export * from './inputs/SearchField';

@@ -2,6 +2,7 @@ import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { useProfileQuery } from '../services/profile/profileHooks';
 import { viewerScreens } from './groups/viewerScreens';
+import { attendanceScreens } from './groups/attendanceScreens';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -22,6 +23,7 @@ export function UserNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {viewerScreens}
+          {attendanceScreens}
         </>
       )}
     </Stack.Navigator>

@@ -1,3 +1,4 @@
+import { attendanceCommandHandlers } from '../attendance/attendanceCommands';
 import { documentCommandHandlers } from '../documents/documentCommands';
 import { mediaCommandHandlers } from '../media/mediaCommands';
 import type { UserServices } from '../session/UserServices';
@@ -6,6 +7,7 @@ import { Outbox } from './Outbox';
 
 /** Every kind of write that goes through the outbox. The keys are stored on the phone. */
 const commandHandlers = {
+  ...attendanceCommandHandlers,
   ...documentCommandHandlers,
   ...mediaCommandHandlers,
 };

@@ -1,7 +1,9 @@
+export { attendance } from './attendance';
 export { auth } from './auth';
 export { common } from './common';
 export { documents } from './documents';
 export { errors } from './errors';
 export { home } from './home';
+export { sync } from './sync';
 export { time } from './time';
 export { viewer } from './viewer';

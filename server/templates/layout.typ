@@ -18,6 +18,12 @@
 
 #let secondary(body) = text(fill: colors.secondary, body)
 
+// typst never breaks inside a word, so a very long one would run off the page.
+#let break-long-words(body) = {
+  show regex("[\\p{Latin}\\p{Greek}\\p{Cyrillic}!-~]{30,}"): word => word.text.clusters().join(sym.zws)
+  body
+}
+
 // A large figure above its label.
 #let statistic(value, label, fill: colors.text) = stack(
   spacing: 6pt,
@@ -76,6 +82,7 @@
   show table.cell.where(y: 0): set text(weight: "semibold", fill: colors.secondary)
   show heading: set text(size: 11pt, weight: "bold")
   show heading: set block(above: 16pt, below: 8pt)
+  show: break-long-words
 
   let margin = 14mm
   let content-width = (if landscape { 297mm } else { 210mm }) - 2 * margin

@@ -4,6 +4,7 @@ use std::path::PathBuf;
 use anyhow::{Context, anyhow};
 use serde::{Deserialize, Serialize};
 use typst::foundations::dict;
+use typst::text::FontInfo;
 use typst_as_lib::TypstEngine;
 use typst_as_lib::typst_kit_options::TypstKitFontOptions;
 use typst_layout::PagedDocument;
@@ -48,13 +49,15 @@ pub fn write_pdf(request: PdfRequest) -> anyhow::Result<Vec<u8>> {
             std::fs::read(path).with_context(|| format!("cannot read {}", path.display()))?;
         images.push((name, bytes));
     }
+    // The search reads every installed font, so it runs only for a script that Noto Sans lacks.
+    let needs_system_fonts = !is_covered_by_bundled_font(&request.data_json)?;
+    let font_options = TypstKitFontOptions::new().include_system_fonts(needs_system_fonts);
     let document: PagedDocument = TypstEngine::builder()
         .main_file(request.template)
         .with_static_source_file_resolver([("layout.typ", LAYOUT_TEMPLATE)])
         .with_static_file_resolver(images)
         .fonts(FONTS)
-        // System fonts print the scripts that Noto Sans lacks.
-        .search_fonts_with(TypstKitFontOptions::default())
+        .search_fonts_with(font_options)
         .build()
         .compile_with_input(dict! { "data" => request.data_json })
         .output?;
@@ -65,4 +68,11 @@ pub fn write_pdf(request: PdfRequest) -> anyhow::Result<Vec<u8>> {
     };
     typst_pdf::pdf(&document, &options)
         .map_err(|errors| anyhow!("cannot write the PDF: {errors:?}"))
+}
+
+fn is_covered_by_bundled_font(text: &str) -> anyhow::Result<bool> {
+    let font = FontInfo::new(FONTS[0], 0).context("the bundled font is invalid")?;
+    Ok(text
+        .chars()
+        .all(|character| font.coverage.contains(character.into())))
 }

@@ -1,6 +1,7 @@
 import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { useProfileQuery } from '../services/profile/profileHooks';
+import { inductionScreens } from './groups/inductionScreens';
 import { viewerScreens } from './groups/viewerScreens';
 import { attendanceScreens } from './groups/attendanceScreens';
 import { Stack } from './Stack';
@@ -22,6 +23,7 @@ export function UserNavigator() {
       {profile?.hasProfile && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          {inductionScreens}
           {viewerScreens}
           {attendanceScreens}
         </>

@@ -33,7 +33,11 @@ export type StackParams = {
 
   // Induction
   Induction: SiteParams;
+  ChangedNotices: SiteParams;
+  RequiredLicence: SiteParams & { licenceType: string };
   SavedCards: undefined;
+  CardEditor: { licenceType: string | null };
+  NewLicence: undefined;
 
   // Reports and people
   InductionReports: SiteParams;

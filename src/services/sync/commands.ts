@@ -1,5 +1,7 @@
 import { attendanceCommandHandlers } from '../attendance/attendanceCommands';
+import { cardCommandHandlers } from '../cards/cardCommands';
 import { documentCommandHandlers } from '../documents/documentCommands';
+import { inductionCommandHandlers } from '../induction/inductionCommands';
 import { mediaCommandHandlers } from '../media/mediaCommands';
 import type { UserServices } from '../session/UserServices';
 import type { CommandHandler } from './CommandHandler';
@@ -8,7 +10,9 @@ import { Outbox } from './Outbox';
 /** Every kind of write that goes through the outbox. The keys are stored on the phone. */
 const commandHandlers = {
   ...attendanceCommandHandlers,
+  ...cardCommandHandlers,
   ...documentCommandHandlers,
+  ...inductionCommandHandlers,
   ...mediaCommandHandlers,
 };
 

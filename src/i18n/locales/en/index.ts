@@ -1,9 +1,11 @@
 export { attendance } from './attendance';
 export { auth } from './auth';
+export { cards } from './cards';
 export { common } from './common';
 export { documents } from './documents';
 export { errors } from './errors';
 export { home } from './home';
+export { induction } from './induction';
 export { sync } from './sync';
 export { time } from './time';
 export { viewer } from './viewer';

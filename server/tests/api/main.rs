@@ -4,6 +4,7 @@
 
 mod support;
 
+mod attendance;
 mod induction_submission;
 mod backups;
 mod client_limits;

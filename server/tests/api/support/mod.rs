@@ -1,6 +1,7 @@
 //! The test server, its client, and builders. A test file imports `crate::support::*`.
 
 mod app;
+pub mod attendance;
 mod client;
 pub mod documents;
 mod codes;

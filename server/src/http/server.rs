@@ -17,7 +17,13 @@ use crate::state::AppState;
 /// An open WebSocket never finishes by itself, so shutdown waits only this long.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 5;
 
+/// Once a WebSocket's send buffer is full its timers stop, so only the kernel can drop the client.
+#[cfg(target_os = "linux")]
+const TCP_USER_TIMEOUT: std::time::Duration = std::time::Duration::from_secs(60);
+
 pub fn start_server(state: Data<AppState>, listener: TcpListener) -> std::io::Result<Server> {
+    #[cfg(target_os = "linux")]
+    socket2::SockRef::from(&listener).set_tcp_user_timeout(Some(TCP_USER_TIMEOUT))?;
     let worker_count = state.config.worker_count.get();
     let server = HttpServer::new(move || {
         App::new()

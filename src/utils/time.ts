@@ -20,6 +20,8 @@ const dateFormats = {
   short: 'D MMM YYYY',
   /** 4 January */
   dayMonth: 'D MMMM',
+  /** 4 Jan */
+  shortDayMonth: 'D MMM',
   /** Monday 4 January */
   weekdayDayMonth: 'dddd D MMMM',
   /** Monday 4 January 2027 */
@@ -32,6 +34,8 @@ const dateFormats = {
   month: 'MMM',
   /** January 2027 */
   monthYear: 'MMMM YYYY',
+  /** 2027 */
+  year: 'YYYY',
 };
 
 export function toMilliseconds(instant: Instant): number {

@@ -1,7 +1,9 @@
-//! The on-site board.
+//! The on-site board and its live updates.
 
 pub mod changes;
 pub mod dto;
 mod queries;
 pub mod routes;
-pub mod service;
+mod service;
+mod socket;
+mod subscription;

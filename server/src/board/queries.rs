@@ -1,31 +1,27 @@
-use diesel::dsl::sql;
-use diesel::prelude::*;
-use diesel::sql_types::Bool;
+use std::ops::Range;
 
+use diesel::prelude::*;
+
+use crate::attendance::models::AttendanceRow;
+use crate::attendance::queries::IsOpen;
 use crate::clock::UtcInstant;
 use crate::db::Id;
 use crate::db::schema::{attendance, memberships, users};
 use crate::memberships::models::InductionState;
 
-#[derive(Queryable, Selectable)]
-#[diesel(table_name = attendance)]
-pub struct OpenAttendanceRow {
-    pub id: Id,
-    pub user_id: Option<Id>,
-    pub full_name: String,
-    pub company: String,
-    pub trade: String,
-    pub visitor_mobile: Option<String>,
-    pub reason: String,
-    pub arrived_at: UtcInstant,
-    pub effective_arrived_at: UtcInstant,
+/// An open record with its member's current details, each of which is `None` for a visitor.
+#[derive(Queryable)]
+pub struct BoardRow {
+    pub attendance: AttendanceRow,
+    pub membership_id: Option<Id>,
+    pub induction_state: Option<InductionState>,
+    pub mobile: Option<String>,
 }
 
-/// Each row comes with its member's current induction state and mobile number.
-pub fn list_open_attendance(
+pub fn list_board_rows(
     connection: &mut SqliteConnection,
     site_id: Id,
-) -> QueryResult<Vec<(OpenAttendanceRow, Option<InductionState>, Option<String>)>> {
+) -> QueryResult<Vec<BoardRow>> {
     let membership_of_attendee = memberships::site_id
         .eq(attendance::site_id)
         .and(memberships::user_id.nullable().eq(attendance::user_id));
@@ -33,25 +29,26 @@ pub fn list_open_attendance(
         .left_join(memberships::table.on(membership_of_attendee))
         .left_join(users::table)
         .filter(attendance::site_id.eq(site_id))
-        .filter(sql::<Bool>("attendance.status = 'on_site'"))
-        .filter(attendance::voided_at.is_null())
+        .filter(IsOpen)
         .order((attendance::effective_arrived_at, attendance::id))
         .select((
-            OpenAttendanceRow::as_select(),
+            attendance::all_columns,
+            memberships::id.nullable(),
             memberships::induction_state.nullable(),
             users::mobile.nullable(),
         ))
         .load(connection)
 }
 
-pub fn count_arrivals_since(
+pub fn count_arrivals(
     connection: &mut SqliteConnection,
     site_id: Id,
-    start: UtcInstant,
+    range: Range<UtcInstant>,
 ) -> QueryResult<i64> {
     attendance::table
         .filter(attendance::site_id.eq(site_id))
-        .filter(attendance::arrived_at.ge(start))
+        .filter(attendance::arrived_at.ge(range.start))
+        .filter(attendance::arrived_at.lt(range.end))
         .filter(attendance::voided_at.is_null())
         .count()
         .get_result(connection)

@@ -1,11 +1,17 @@
-use anyhow::Context;
+use std::collections::HashMap;
 
-use super::dto::{Board, BoardEntry};
-use super::queries;
+use diesel::{QueryResult, SqliteConnection};
+use jiff::tz::TimeZone;
+
+use super::dto::{Board, BoardEntry, ExpiredCards};
+use super::queries::{self, BoardRow};
+use crate::cards::expiry::{ExpiryStatus, get_expiry_status};
+use crate::cards::queries::list_current_cards;
+use crate::clock::{CalendarDate, UtcInstant};
 use crate::db::Id;
 use crate::error::ApiResult;
 use crate::memberships::guards::require_manager;
-use crate::memberships::models::InductionState;
+use crate::reminders::queries::load_latest_sms_statuses;
 use crate::sites::queries::get_site;
 use crate::state::AppState;
 
@@ -16,34 +22,55 @@ pub async fn get_board(state: &AppState, user_id: Id, site_id: Id) -> ApiResult<
         .read(move |connection| {
             require_manager(connection, site_id, user_id)?;
             let time_zone = get_site(connection, site_id)?.load_time_zone()?;
-            let midnight = now
-                .to_zoned(&time_zone)
-                .start_of_day()
-                .context("the current date has no start")?;
-            let entries = queries::list_open_attendance(connection, site_id)?
-                .into_iter()
-                .map(|(row, induction_state, member_mobile)| BoardEntry {
-                    attendance_id: row.id,
-                    user_id: row.user_id,
-                    full_name: row.full_name,
-                    company: row.company,
-                    trade: row.trade,
-                    mobile: member_mobile.or(row.visitor_mobile),
-                    reason: row.reason,
-                    arrived_at: row.arrived_at,
-                    effective_arrived_at: row.effective_arrived_at,
-                    induction_state: induction_state.unwrap_or(InductionState::NotInducted),
-                })
-                .collect();
+            let today =
+                CalendarDate(now.to_zoned(&time_zone).date()).to_instant_range(&time_zone)?;
             Ok(Board {
                 generated_at: now,
-                today_attendance_count: queries::count_arrivals_since(
-                    connection,
-                    site_id,
-                    midnight.timestamp().into(),
-                )?,
-                entries,
+                today_attendance_count: queries::count_arrivals(connection, site_id, today)?,
+                entries: list_entries(connection, site_id, now, &time_zone)?,
             })
         })
         .await
+}
+
+fn list_entries(
+    connection: &mut SqliteConnection,
+    site_id: Id,
+    now: UtcInstant,
+    time_zone: &TimeZone,
+) -> QueryResult<Vec<BoardEntry>> {
+    let rows = queries::list_board_rows(connection, site_id)?;
+    let expired_cards_by_membership = load_expired_cards(connection, &rows, now, time_zone)?;
+    let sms_statuses_by_attendance = load_latest_sms_statuses(connection, site_id)?;
+    let entries = rows.into_iter().map(|row| {
+        let expired_cards = row
+            .membership_id
+            .and_then(|id| expired_cards_by_membership.get(&id).copied());
+        let sms_status = sms_statuses_by_attendance.get(&row.attendance.id).copied();
+        BoardEntry::new(row, expired_cards.unwrap_or_default(), sms_status)
+    });
+    Ok(entries.collect())
+}
+
+fn load_expired_cards(
+    connection: &mut SqliteConnection,
+    rows: &[BoardRow],
+    now: UtcInstant,
+    time_zone: &TimeZone,
+) -> QueryResult<HashMap<Id, ExpiredCards>> {
+    let membership_ids: Vec<Id> = rows.iter().filter_map(|row| row.membership_id).collect();
+    let mut expired_cards_by_membership: HashMap<Id, ExpiredCards> = HashMap::new();
+    for card in list_current_cards(connection, &membership_ids)? {
+        if get_expiry_status(card.expiry_date, now, time_zone) != ExpiryStatus::Expired {
+            continue;
+        }
+        let expired_cards = expired_cards_by_membership
+            .entry(card.membership_id)
+            .or_default();
+        match card.licence_type {
+            Some(_) => expired_cards.licence_count += 1,
+            None => expired_cards.has_safety_card = true,
+        }
+    }
+    Ok(expired_cards_by_membership)
 }

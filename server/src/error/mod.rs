@@ -134,6 +134,8 @@ pub enum ApiError {
     ReminderTooSoon,
     #[error("3 reminders have been sent for this attendance record")]
     ReminderLimitReached,
+    #[error("the attendee is a visitor, and reminders go only to members")]
+    ReminderToVisitor,
     #[error("the export has more than the {limit} rows that its format allows")]
     ExportTooLarge { limit: usize },
 }

@@ -30,9 +30,8 @@ impl ResponseError for ApiError {
             NotFound | SiteCodeNotFound => StatusCode::NOT_FOUND,
             RequestTimeout => StatusCode::REQUEST_TIMEOUT,
             IdConflict | EditConflict | ContactInUse | VerificationRequired | SmsUnavailable
-            | SiteClosed | SiteHasRecords | NotOnSite | ReminderTooSoon | ReminderLimitReached => {
-                StatusCode::CONFLICT
-            }
+            | SiteClosed | SiteHasRecords | NotOnSite | ReminderTooSoon | ReminderLimitReached
+            | ReminderToVisitor => StatusCode::CONFLICT,
             MemberConflict => StatusCode::CONFLICT,
             AlreadyOnSite | AttendanceVoided => StatusCode::CONFLICT,
             BodyTooLarge | FileTooLarge => StatusCode::PAYLOAD_TOO_LARGE,

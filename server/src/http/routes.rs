@@ -15,6 +15,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 fn configure_public_routes(config: &mut ServiceConfig) {
     config.configure(super::health::configure_public_routes);
     config.configure(crate::accounts::routes::configure_public_routes);
+    config.configure(crate::board::routes::configure_public_routes);
 }
 
 fn configure_authenticated_routes(config: &mut ServiceConfig) {
@@ -24,9 +25,12 @@ fn configure_authenticated_routes(config: &mut ServiceConfig) {
     config.configure(crate::cards::routes::configure_routes);
     config.configure(crate::inductions::routes::configure_routes);
     config.configure(crate::documents::routes::configure_routes);
+    config.configure(crate::exports::routes::configure_routes);
+    config.configure(crate::history::routes::configure_routes);
     config.configure(crate::media::routes::configure_routes);
     config.configure(crate::notices::routes::configure_routes);
     config.configure(crate::people::routes::configure_routes);
+    config.configure(crate::reminders::routes::configure_routes);
     config.configure(crate::revisions::routes::configure_routes);
     config.configure(crate::sites::routes::configure_routes);
 }

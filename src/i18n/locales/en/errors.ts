@@ -69,6 +69,7 @@ export const errors = {
 
     reminder_too_soon: 'Sign-off requests must be at least 30 minutes apart.',
     reminder_limit_reached: 'All 3 sign-off requests have been sent.',
+    reminder_to_visitor: 'Visitors don’t have the app. Call them instead.',
     export_too_large:
       'This format holds up to {{limit}} visits. Choose Excel or a shorter range.',
   },

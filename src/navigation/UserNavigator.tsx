@@ -4,6 +4,7 @@ import { useProfileQuery } from '../services/profile/profileHooks';
 import { inductionScreens } from './groups/inductionScreens';
 import { viewerScreens } from './groups/viewerScreens';
 import { attendanceScreens } from './groups/attendanceScreens';
+import { registerScreens } from './groups/registerScreens';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -26,6 +27,7 @@ export function UserNavigator() {
           {inductionScreens}
           {viewerScreens}
           {attendanceScreens}
+          {registerScreens}
         </>
       )}
     </Stack.Navigator>

@@ -52,6 +52,7 @@ export type StackParams = {
   // The register
   Register: SiteParams & { tab?: 'board' | 'history' };
   AllSitesHistory: undefined;
+  SignInAttendee: SiteParams;
 
   // Roll calls
   RollCall: SiteParams;

@@ -7,5 +7,6 @@ export { errors } from './errors';
 export { home } from './home';
 export { induction } from './induction';
 export { sync } from './sync';
+export { register } from './register';
 export { time } from './time';
 export { viewer } from './viewer';

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 300;
+
+/** Follows `value` once it has stopped changing, as typed text does between words. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+
+  return debouncedValue;
+}

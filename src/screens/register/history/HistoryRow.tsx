@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Badge,
+  Column,
+  ListRow,
+  Typography,
+} from '../../../components';
+import { i18n } from '../../../i18n';
+import { useStackNavigation } from '../../../navigation/routes';
+import type { HistoryItem } from '../../../services/register/historyHooks';
+import { joinDetails } from '../../../utils/text';
+import {
+  formatCompactDuration,
+  formatRecentTime,
+  formatTime,
+  toMilliseconds,
+} from '../../../utils/time';
+
+export function HistoryRow({
+  item,
+  showsSite,
+}: {
+  item: HistoryItem;
+  showsSite: boolean;
+}) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const company = joinDetails(
+    item.company,
+    item.userId === null && t('register.visitorSuffix'),
+  );
+  const lines = [company, showsSite && item.siteName, formatTimes(item)];
+  const notes = joinDetails(
+    item.hasClockWarning && t('register.badges.clockWarning'),
+    item.isReceivedLate && t('register.history.receivedLate'),
+    item.beganBeforeRange && t('register.history.beganBeforeRange'),
+  );
+  return (
+    <ListRow
+      leading={
+        <Avatar
+          name={item.fullName}
+          tone={
+            item.status === 'on_site' && !item.isVoided ? 'success' : 'neutral'
+          }
+        />
+      }
+      title={item.fullName}
+      titleColor={item.isVoided ? 'textSecondary' : 'text'}
+      subtitle={lines.filter(Boolean).join('\n')}
+      badge={<Outcome item={item} />}
+      hasChevron={false}
+      onPress={() =>
+        navigation.navigate('AttendanceDetail', { attendanceId: item.id })
+      }
+    >
+      {notes ? (
+        <Typography variant="captionStrong" color="warning">
+          {notes}
+        </Typography>
+      ) : null}
+    </ListRow>
+  );
+}
+
+/** The hours of a record that has them, and otherwise its status. */
+function Outcome({ item }: { item: HistoryItem }) {
+  const { t } = useTranslation();
+  if (item.isVoided) {
+    return <Badge label={t('register.statuses.voided')} />;
+  }
+  return (
+    <Column align="flex-end">
+      {item.departedAt ? (
+        <Typography
+          variant="bodyStrong"
+          color={item.beganBeforeRange ? 'textSecondary' : 'text'}
+        >
+          {formatCompactDuration(
+            toMilliseconds(item.departedAt) - toMilliseconds(item.arrivedAt),
+          )}
+        </Typography>
+      ) : (
+        <Badge
+          tone={item.status === 'on_site' ? 'success' : 'warning'}
+          label={t(`register.statuses.${item.status}`)}
+        />
+      )}
+      {item.isCorrected && (
+        <Typography variant="caption" color="textSecondary">
+          {t('register.statuses.corrected')}
+        </Typography>
+      )}
+    </Column>
+  );
+}
+
+function formatTimes({ arrivedAt, departedAt, timeZone }: HistoryItem): string {
+  const arrival = formatTime(arrivedAt, timeZone);
+  if (!departedAt) {
+    return i18n.t('register.history.arrived', { arrival });
+  }
+  const departure = formatRecentTime(
+    departedAt,
+    timeZone,
+    toMilliseconds(arrivedAt),
+  );
+  return i18n.t('register.history.timeSpan', { arrival, departure });
+}

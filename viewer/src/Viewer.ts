@@ -28,6 +28,7 @@ export class Viewer {
   private readonly thumbnails: ThumbnailQueue;
   private settleTimer = 0;
   private isPaintRequested = false;
+  private hasPaintedPage = false;
   private reportedPageIndex = 0;
 
   constructor(source: DocumentSource, position: ViewPosition | null) {
@@ -111,14 +112,16 @@ export class Viewer {
 
   private paintFrame(): void {
     this.isPaintRequested = false;
-    paintPages(
-      this.canvas,
-      this.viewport.listVisiblePages().map(placement => ({
-        placement,
-        tiles: this.renderer.listTiles(placement),
-        highlights: this.search.listHighlights(placement.pageIndex),
-      })),
-    );
+    const pages = this.viewport.listVisiblePages().map(placement => ({
+      placement,
+      tiles: this.renderer.listTiles(placement),
+      highlights: this.search.listHighlights(placement.pageIndex),
+    }));
+    paintPages(this.canvas, pages);
+    if (!this.hasPaintedPage && pages.some(page => page.tiles.length > 0)) {
+      this.hasPaintedPage = true;
+      postEvent({ type: 'firstPageRendered' });
+    }
     this.measureTool.updateOverlay();
     this.canvas.setAttribute('aria-busy', String(!this.renderer.isViewSharp()));
   }

@@ -36,6 +36,18 @@ export function withCanvas<Result>(
   }
 }
 
+/** Moves `bitmap` to a temporary canvas, on which `read` can get at its pixels. */
+export function consumeBitmap<Result>(
+  bitmap: ImageBitmap,
+  read: (context: CanvasRenderingContext2D) => Result,
+): Result {
+  return withCanvas(bitmap, context => {
+    context.drawImage(bitmap, 0, 0);
+    bitmap.close();
+    return read(context);
+  });
+}
+
 /** Never empty, although a WebView can load before it has been laid out. */
 export function getWindowSize(): Size {
   return {

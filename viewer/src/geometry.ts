@@ -54,6 +54,18 @@ export function scaleRect(rect: Rect, factor: number): Rect {
   return { ...scalePoint(rect, factor), ...scaleSize(rect, factor) };
 }
 
+export function expandRect(
+  { x, y, width, height }: Rect,
+  margin: number,
+): Rect {
+  return {
+    x: x - margin,
+    y: y - margin,
+    width: width + 2 * margin,
+    height: height + 2 * margin,
+  };
+}
+
 export function getCenter({ x, y, width, height }: Rect): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }
@@ -97,7 +109,7 @@ export function getUncoveredRect(rect: Rect, covers: Rect[]): Rect | null {
 }
 
 /** The parts of `rect` that lie above, below, left and right of `cover`. */
-function subtractRect(rect: Rect, cover: Rect): Rect[] {
+export function subtractRect(rect: Rect, cover: Rect): Rect[] {
   const overlap = intersectRects(rect, cover);
   if (!overlap) {
     return [rect];

@@ -18,7 +18,8 @@ export interface TextRange {
 export interface DocumentSource {
   pageSizes: Size[];
   bookmarks: Bookmark[];
-  renderRegion(request: RenderRequest): Promise<ImageData>;
+  /** The caller closes the bitmap. */
+  renderRegion(request: RenderRequest): Promise<ImageBitmap>;
   readText(pageIndex: number): Promise<string>;
   /** Returns the rectangles of each of `ranges`, in page units. */
   locateText(pageIndex: number, ranges: TextRange[]): Promise<Rect[][]>;

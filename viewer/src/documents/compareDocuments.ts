@@ -1,3 +1,4 @@
+import { consumeBitmap } from '../dom';
 import { scaleToPixels } from '../geometry';
 import type { DocumentSource, RenderRequest } from './DocumentSource';
 import { createWhitePixels, overlayPixels } from './overlayPixels';
@@ -17,7 +18,7 @@ export function compareDocuments(
         renderFittedPixels(newer, request),
       ]);
       const pixels = overlayPixels(olderPixels, newerPixels);
-      return new ImageData(pixels, request.region.width);
+      return createImageBitmap(new ImageData(pixels, request.region.width));
     },
   };
 }
@@ -27,14 +28,19 @@ async function renderFittedPixels(
   source: DocumentSource,
   request: RenderRequest,
 ): Promise<Uint8ClampedArray> {
+  const { width, height } = request.region;
   const pageSize = source.pageSizes[request.pageIndex];
   if (!pageSize) {
-    return createWhitePixels(request.region.width * request.region.height);
+    return createWhitePixels(width * height);
   }
   const scale = Math.min(
     request.scaledSize.width / pageSize.width,
     request.scaledSize.height / pageSize.height,
   );
   const scaledSize = scaleToPixels(pageSize, scale);
-  return (await source.renderRegion({ ...request, scaledSize })).data;
+  const bitmap = await source.renderRegion({ ...request, scaledSize });
+  return consumeBitmap(
+    bitmap,
+    context => context.getImageData(0, 0, width, height).data,
+  );
 }

@@ -15,7 +15,7 @@ export async function openImage(uri: string): Promise<DocumentSource> {
   return {
     pageSizes: [{ width: image.naturalWidth, height: image.naturalHeight }],
     bookmarks: [],
-    renderRegion: async request => renderImageRegion(image, request),
+    renderRegion: request => renderImageRegion(image, request),
     readText: async () => '',
     locateText: async () => [],
   };
@@ -24,13 +24,13 @@ export async function openImage(uri: string): Promise<DocumentSource> {
 function renderImageRegion(
   image: HTMLImageElement,
   { scaledSize, region }: RenderRequest,
-): ImageData {
+): Promise<ImageBitmap> {
   return withCanvas(region, context => {
     context.fillStyle = 'white';
     context.fillRect(0, 0, region.width, region.height);
     context.imageSmoothingQuality = 'high';
     context.translate(-region.x, -region.y);
     context.drawImage(image, 0, 0, scaledSize.width, scaledSize.height);
-    return context.getImageData(0, 0, region.width, region.height);
+    return createImageBitmap(context.canvas);
   });
 }

@@ -22,10 +22,7 @@ export async function openPdf(uri: string): Promise<DocumentSource> {
   return {
     pageSizes,
     bookmarks,
-    async renderRegion(request) {
-      const pixels = await pdf.renderRegion(request);
-      return new ImageData(new Uint8ClampedArray(pixels), request.region.width);
-    },
+    renderRegion: request => pdf.renderRegion(request),
     readText: pageIndex => pdf.readText(pageIndex),
     locateText: (pageIndex, ranges) => pdf.locateText(pageIndex, ranges),
   };

@@ -1,5 +1,15 @@
 import type { RenderRequest } from '../documents/DocumentSource';
-import { getUncoveredRect, intersectRects, type Rect } from '../geometry';
+import {
+  expandRect,
+  getUncoveredRect,
+  intersectRects,
+  subtractRect,
+  toRect,
+  type Rect,
+} from '../geometry';
+
+/** How far beyond the view details reach, in device pixels: about half the width of a phone. */
+const MARGIN_PIXELS = 600;
 
 export interface Tile extends RenderRequest {
   bitmap: ImageBitmap;
@@ -36,14 +46,22 @@ export class PageTiles {
     return getUncoveredRect(view.region, sharpRegions);
   }
 
-  /** Also frees each earlier detail that no longer contributes to `view`. */
+  /** A missing part of one side of the margin around `view`. */
+  findMissingMargin(view: RenderRequest): Rect | null {
+    const missingRegion = subtractRect(addMargin(view), view.region)
+      .map(region => this.findMissingRegion({ ...view, region }))
+      .find(region => region !== null);
+    return missingRegion ?? null;
+  }
+
+  /** Also frees each earlier detail that no longer contributes to `view` or its margin. */
   addDetail(tile: Tile, view: RenderRequest): void {
     this.retainDetails(detail => {
-      const visibleRegion = intersectRects(detail.region, view.region);
+      const nearbyRegion = intersectRects(detail.region, addMargin(view));
       return (
         hasSameScale(detail, tile) &&
-        visibleRegion !== null &&
-        getUncoveredRect(visibleRegion, [tile.region]) !== null
+        nearbyRegion !== null &&
+        getUncoveredRect(nearbyRegion, [tile.region]) !== null
       );
     });
     this.details.push(tile);
@@ -68,6 +86,13 @@ export class PageTiles {
   private isPreviewSharp(view: RenderRequest): boolean {
     return this.preview.scaledSize.width >= view.scaledSize.width;
   }
+}
+
+function addMargin({ region, scaledSize }: RenderRequest): Rect {
+  return (
+    intersectRects(expandRect(region, MARGIN_PIXELS), toRect(scaledSize)) ??
+    region
+  );
 }
 
 function hasSameScale(first: RenderRequest, second: RenderRequest): boolean {

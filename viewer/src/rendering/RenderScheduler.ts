@@ -27,7 +27,6 @@ export class RenderScheduler {
   private readonly failedPageIndexes = new Set<number>();
   private isSettled = false;
   private isRunning = false;
-  private hasRenderedPage = false;
 
   constructor(
     private readonly source: DocumentSource,
@@ -52,7 +51,10 @@ export class RenderScheduler {
   isViewSharp(): boolean {
     return this.viewport
       .listVisiblePages()
-      .every(page => !this.buildPreviewJob(page) && !this.buildDetailJob(page));
+      .every(
+        page =>
+          !this.buildPreviewJob(page) && !this.buildDetailJob(page, 'view'),
+      );
   }
 
   private async runJobs(): Promise<void> {
@@ -73,30 +75,27 @@ export class RenderScheduler {
       console.warn(`cannot render pageIndex ${request.pageIndex}`, error);
       this.failedPageIndexes.add(request.pageIndex);
       postEvent({ type: 'pageFailed', pageIndex: request.pageIndex });
-      return;
-    }
-    if (!this.hasRenderedPage) {
-      this.hasRenderedPage = true;
-      postEvent({ type: 'firstPageRendered' });
     }
   }
 
-  /** The current page comes first, then the other visible pages, then their neighbours. */
-  private findNextJob(): RenderJob | null {
+  /** In order of urgency: the current page, the other visible pages, then what a pan would reach. */
+  private findNextJob(): RenderJob | undefined {
+    const currentPage = this.viewport.getCurrentPage();
     const pages = [
-      this.viewport.getCurrentPage(),
+      currentPage,
       ...this.viewport.listVisiblePages(),
       ...this.listPrefetchPages(),
     ];
-    for (const page of pages) {
-      const job =
-        this.buildPreviewJob(page) ??
-        (this.isSettled ? this.buildDetailJob(page) : null);
-      if (job) {
-        return job;
-      }
-    }
-    return null;
+    const jobs = this.isSettled
+      ? [
+          ...pages.flatMap(page => [
+            this.buildPreviewJob(page),
+            this.buildDetailJob(page, 'view'),
+          ]),
+          this.buildDetailJob(currentPage, 'margin'),
+        ]
+      : pages.map(page => this.buildPreviewJob(page));
+    return jobs.find(job => job !== null);
   }
 
   private listPrefetchPages(): PagePlacement[] {
@@ -125,13 +124,19 @@ export class RenderScheduler {
     };
   }
 
-  private buildDetailJob(page: PagePlacement): RenderJob | null {
+  private buildDetailJob(
+    page: PagePlacement,
+    area: 'view' | 'margin',
+  ): RenderJob | null {
     const tiles = this.tilesByPageIndex.get(page.pageIndex);
     const view = this.buildViewRequest(page);
     if (!tiles || !view || this.failedPageIndexes.has(page.pageIndex)) {
       return null;
     }
-    const region = tiles.findMissingRegion(view);
+    const region =
+      area === 'view'
+        ? tiles.findMissingRegion(view)
+        : tiles.findMissingMargin(view);
     return (
       region && {
         request: { ...view, region },

@@ -1,6 +1,6 @@
 import { postEvent } from '../bridge';
 import type { DocumentSource } from '../documents/DocumentSource';
-import { withCanvas } from '../dom';
+import { consumeBitmap } from '../dom';
 import { scaleToPixels, toRect } from '../geometry';
 
 const THUMBNAIL_EDGE_PIXELS = 360;
@@ -43,14 +43,13 @@ export class ThumbnailQueue {
     const scale =
       THUMBNAIL_EDGE_PIXELS / Math.max(pageSize.width, pageSize.height);
     const scaledSize = scaleToPixels(pageSize, scale);
-    const imageData = await this.source.renderRegion({
+    const bitmap = await this.source.renderRegion({
       pageIndex,
       scaledSize,
       region: toRect(scaledSize),
     });
-    return withCanvas(scaledSize, context => {
-      context.putImageData(imageData, 0, 0);
-      return context.canvas.toDataURL('image/jpeg', JPEG_QUALITY);
-    });
+    return consumeBitmap(bitmap, context =>
+      context.canvas.toDataURL('image/jpeg', JPEG_QUALITY),
+    );
   }
 }

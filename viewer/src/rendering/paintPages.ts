@@ -1,5 +1,5 @@
 import { getContext, getWindowSize } from '../dom';
-import { scaleRect, scaleToPixels, type Rect } from '../geometry';
+import { expandRect, scaleRect, scaleToPixels, type Rect } from '../geometry';
 import { rotatePoint, type PagePlacement } from '../viewport/placement';
 import type { Tile } from './PageTiles';
 import { getScaledSize } from './requests';
@@ -78,11 +78,7 @@ function paintHighlights(
   context.globalCompositeOperation = 'multiply';
   for (const { rect, isActive } of highlights) {
     context.fillStyle = isActive ? ACTIVE_MATCH_COLOR : MATCH_COLOR;
-    context.fillRect(
-      rect.x - HIGHLIGHT_PADDING,
-      rect.y - HIGHLIGHT_PADDING,
-      rect.width + 2 * HIGHLIGHT_PADDING,
-      rect.height + 2 * HIGHLIGHT_PADDING,
-    );
+    const { x, y, width, height } = expandRect(rect, HIGHLIGHT_PADDING);
+    context.fillRect(x, y, width, height);
   }
 }

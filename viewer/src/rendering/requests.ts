@@ -1,5 +1,6 @@
 import type { RenderRequest } from '../documents/DocumentSource';
 import {
+  expandRect,
   getBoundingRect,
   getCorners,
   intersectRects,
@@ -13,7 +14,7 @@ import { toPagePoint, type PagePlacement } from '../viewport/placement';
 
 const MAX_PREVIEW_PIXELS = 2_500_000;
 /** Covers the rounding of a page's origin and size to device pixels. */
-const REGION_MARGIN_PIXELS = 2;
+const ROUNDING_ALLOWANCE_PIXELS = 2;
 
 /** The size of the unrotated page in device pixels. */
 export function getScaledSize(page: PagePlacement): Size {
@@ -46,11 +47,15 @@ export function buildDetailRequest(
     pageRect,
     page.scale * devicePixelRatio,
   );
-  const region = intersectRects(toRect(scaledSize), {
-    x: Math.round(x) - REGION_MARGIN_PIXELS,
-    y: Math.round(y) - REGION_MARGIN_PIXELS,
-    width: Math.round(width) + 2 * REGION_MARGIN_PIXELS,
-    height: Math.round(height) + 2 * REGION_MARGIN_PIXELS,
-  });
+  const roundedRect = {
+    x: Math.round(x),
+    y: Math.round(y),
+    width: Math.round(width),
+    height: Math.round(height),
+  };
+  const region = intersectRects(
+    toRect(scaledSize),
+    expandRect(roundedRect, ROUNDING_ALLOWANCE_PIXELS),
+  );
   return region && { pageIndex: page.pageIndex, scaledSize, region };
 }

@@ -76,14 +76,12 @@ export class TextSearch {
   }
 
   listHighlights(pageIndex: number): Highlight[] {
-    return this.run
-      .listPageMatches(pageIndex)
-      .flatMap(match =>
-        match.rects.map(rect => ({
-          rect,
-          isActive: match === this.run.activeMatch,
-        })),
-      );
+    return this.run.listPageMatches(pageIndex).flatMap(match =>
+      match.rects.map(rect => ({
+        rect,
+        isActive: match === this.run.activeMatch,
+      })),
+    );
   }
 
   locateVisibleMatches(): void {

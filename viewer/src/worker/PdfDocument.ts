@@ -50,10 +50,10 @@ export class PdfDocument {
     return readBookmarks(this.api, this.handle);
   }
 
-  renderRegion(request: RenderRequest): ArrayBuffer {
+  async renderRegion(request: RenderRequest): Promise<ImageBitmap> {
     const page = this.loadPage(request.pageIndex);
-    const pixels = renderPageRegion(this.api, page, request);
-    return transfer(pixels, [pixels]);
+    const bitmap = await renderPageRegion(this.api, page, request);
+    return transfer(bitmap, [bitmap]);
   }
 
   readText(pageIndex: number): string {

@@ -9,12 +9,12 @@ const FPDF_ANNOT = 0x01;
 /** Writes RGBA, as a canvas expects. */
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 
-/** Returns the RGBA pixels of `region`. PDFium skips whatever lies outside it. */
+/** Renders `region` only: PDFium skips whatever lies outside it. */
 export function renderPageRegion(
   api: Pdfium,
   page: number,
   { scaledSize, region }: RenderRequest,
-): ArrayBuffer {
+): Promise<ImageBitmap> {
   const { x, y, width, height } = region;
   const stride = width * BYTES_PER_PIXEL;
   const byteCount = stride * height;
@@ -38,6 +38,9 @@ export function renderPageRegion(
       FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
     );
     api.FPDFBitmap_Destroy(bitmap);
-    return api.pdfium.HEAPU8.slice(pointer, pointer + byteCount).buffer;
+    const heap = api.pdfium.HEAPU8.buffer as ArrayBuffer;
+    const pixels = new Uint8ClampedArray(heap, pointer, byteCount);
+    // This copies the pixels before it returns, so the buffer can be freed at once.
+    return createImageBitmap(new ImageData(pixels, width));
   });
 }

@@ -10,7 +10,7 @@ import { createApiClient } from '../../src/services/api/client';
 import { TokenManager } from '../../src/services/auth/TokenManager';
 import { openSession } from '../../src/services/session/openSession';
 
-const SCREEN_METRICS = {
+export const SCREEN_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };

@@ -15,3 +15,12 @@ export function getChromiumLaunchOptions() {
     args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
   };
 }
+
+/** Also lets a `file://` page read other files, as the phone's WebView allows the viewer page to. */
+export function getFileAccessLaunchOptions() {
+  const options = getChromiumLaunchOptions();
+  return {
+    ...options,
+    args: [...options.args, '--allow-file-access-from-files'],
+  };
+}

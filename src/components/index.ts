@@ -1,6 +1,7 @@
 export * from './buttons/Button';
 export * from './buttons/IconButton';
 export * from './buttons/LinkButton';
+export * from './buttons/SwipeButton';
 export * from './buttons/Touchable';
 export * from './feedback/Badge';
 export * from './feedback/Banner';

@@ -47,6 +47,7 @@ export type StackParams = {
   // A worker's attendance
   SignIn: SiteParams | undefined;
   AttendanceDetail: { attendanceId: string };
+  AttendanceCorrection: { attendanceId: string };
   UnsentItems: undefined;
 
   // The register

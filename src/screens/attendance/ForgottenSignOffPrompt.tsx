@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, LinkButton, Row } from '../../components';
 import type { Attendance } from '../../services/attendance/attendanceQueries';
+import { getArrivalDate } from '../../services/attendance/attendanceTimes';
 import { useMissingDeparture } from '../../services/attendance/useMissingDeparture';
-import { formatDate, toCalendarDate } from '../../utils/time';
+import { formatDate } from '../../utils/time';
 import { SignOffSheet } from './SignOffSheet';
 
 /** Asks when the user left, after an auto-close or a refused departure. */
@@ -25,10 +26,7 @@ export function ForgottenSignOffPrompt() {
               : 'attendance.forgotten.autoClosed',
             {
               site: attendance.siteName,
-              date: formatDate(
-                toCalendarDate(attendance.arrivedAt, attendance.timeZone),
-                'weekdayDayMonth',
-              ),
+              date: formatDate(getArrivalDate(attendance), 'weekdayDayMonth'),
             },
           )}
         >

@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 import {
   formatRecentTime,
+  toCalendarDate,
   toMilliseconds,
   type CalendarDate,
   type Instant,
@@ -23,6 +24,13 @@ export function combineDateAndTime(
   timeZone: string,
 ): number {
   return moment.tz(`${date}T${time}`, timeZone).valueOf();
+}
+
+export function getArrivalDate({
+  arrivedAt,
+  timeZone,
+}: Attendance): CalendarDate {
+  return toCalendarDate(arrivedAt, timeZone);
 }
 
 export function isOpenAttendance({ status, isVoided }: Attendance): boolean {

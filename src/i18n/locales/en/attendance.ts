@@ -4,6 +4,7 @@ export const attendance = {
   arrivalTime: 'Arrival time',
   departureDate: 'Departure date',
   departureTime: 'Departure time',
+  noValue: '–',
   chooseTime: 'Choose a time',
   addLeavingTime: 'Add leaving time',
   status: {
@@ -15,9 +16,8 @@ export const attendance = {
   },
   tabs: {
     home: 'Home',
-    signIn: 'Sign in',
-    signInLabel: 'Sign in to site',
-    signOffLabel: 'Sign off site',
+    signIn: 'Sign in to site',
+    signOff: 'Sign off site',
   },
   signIn: {
     title: 'Sign in',
@@ -32,6 +32,7 @@ export const attendance = {
     reasonRequired: 'Give a reason to sign in.',
     reasonTooLong: 'Shorten your reason to sign in.',
     swipe: 'Swipe to sign in',
+    swipeLabel: 'Confirm sign-in',
     swipeHint: 'Slide to the right',
     done: 'Signed in to {{site}}',
     alreadyHere: 'You’re already signed in here.',
@@ -111,7 +112,6 @@ export const attendance = {
     arrived: 'Arrived',
     left: 'Left',
     duration: 'On site',
-    noValue: '–',
     inducted: 'Inducted {{date}}',
     cards_zero: 'Safety card',
     cards_one: 'Safety card and {{count}} licence',

@@ -1,0 +1,81 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, FooterHint, SwipeButton } from '../../../components';
+import { useStackNavigation } from '../../../navigation/routes';
+import type { Attendance } from '../../../services/attendance/attendanceQueries';
+import { SignOffSheet } from '../SignOffSheet';
+import type { SignInFormState } from './useSignInForm';
+
+/** The swipe or, while the user is signed in anywhere, what to do about that first. */
+export function SignInFooter({
+  siteId,
+  form,
+}: {
+  siteId: string;
+  form: SignInFormState;
+}) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const [attendanceToSignOff, setAttendanceToSignOff] =
+    useState<Attendance | null>(null);
+  const { conflictingAttendance } = form;
+
+  if (conflictingAttendance?.siteId === siteId) {
+    return (
+      <>
+        <FooterHint text={t('attendance.signIn.alreadyHere')} />
+        <Button
+          label={t('attendance.signIn.openSite')}
+          onPress={() => navigation.popTo('SiteDetail', { siteId })}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      {conflictingAttendance ? (
+        <>
+          <Banner
+            tone="warning"
+            icon={LogOut}
+            message={t('attendance.signIn.openElsewhere', {
+              site: conflictingAttendance.siteName,
+            })}
+          />
+          <Button
+            label={t('attendance.signIn.signOffFirst')}
+            onPress={() => setAttendanceToSignOff(conflictingAttendance)}
+          />
+        </>
+      ) : (
+        <SignInSwipe form={form} />
+      )}
+      <SignOffSheet
+        attendance={attendanceToSignOff}
+        onClose={() => setAttendanceToSignOff(null)}
+      />
+    </>
+  );
+}
+
+function SignInSwipe({ form }: { form: SignInFormState }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {form.isReasonMissing && (
+        <FooterHint text={t('attendance.signIn.reasonRequired')} />
+      )}
+      {form.isReasonTooLong && (
+        <FooterHint text={t('attendance.signIn.reasonTooLong')} />
+      )}
+      <SwipeButton
+        label={t('attendance.signIn.swipe')}
+        tapHint={t('attendance.signIn.swipeHint')}
+        accessibilityLabel={t('attendance.signIn.swipeLabel')}
+        isDisabled={form.isReasonMissing || form.isReasonTooLong}
+        onConfirm={form.submit}
+      />
+    </>
+  );
+}

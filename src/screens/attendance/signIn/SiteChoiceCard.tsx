@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  OptionSheet,
+  Row,
+  Typography,
+} from '../../../components';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import type { Site } from '../../../services/sites/siteQueries';
+
+interface SiteChoiceCardProps {
+  site: Site;
+  sites: Site[];
+  onSelect(siteId: string): void;
+}
+
+export function SiteChoiceCard({ site, sites, onSelect }: SiteChoiceCardProps) {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  const isCompact = useIsCompactLayout();
+  return (
+    <Card>
+      <Row gap="md">
+        {!isCompact && (
+          <Avatar name={site.name} tone="success" shape="square" />
+        )}
+        <Column fills>
+          <Typography variant="heading" numberOfLines={3}>
+            {site.name}
+          </Typography>
+          <Typography
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={1}
+          >
+            {site.addressText}
+          </Typography>
+        </Column>
+        {sites.length > 1 && (
+          <Button
+            variant="secondary"
+            size="medium"
+            label={t('common.change')}
+            accessibilityLabel={t('attendance.signIn.changeSite')}
+            onPress={sheet.open}
+          />
+        )}
+      </Row>
+      <OptionSheet
+        isOpen={sheet.isOpen}
+        title={t('attendance.signIn.chooseSite')}
+        options={sites.map(({ id, name, addressText }) => ({
+          value: id,
+          label: name,
+          description: addressText,
+        }))}
+        selectedValue={site.id}
+        onSelect={onSelect}
+        onClose={sheet.close}
+      />
+    </Card>
+  );
+}

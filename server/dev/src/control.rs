@@ -26,7 +26,13 @@ pub fn start_control_server(
     let server = HttpServer::new(move || {
         App::new()
             .app_data(dev_server.clone())
-            .service((show_inbox, list_messages, show_email, download_attachment))
+            .service((
+                show_inbox,
+                list_messages,
+                show_email,
+                show_inline_image,
+                download_attachment,
+            ))
             .service((
                 get_clock,
                 set_clock,
@@ -83,7 +89,20 @@ async fn list_messages(server: Data<DevServer>) -> Json<Inbox> {
 
 #[get("/emails/{index}")]
 async fn show_email(server: Data<DevServer>, index: Path<usize>) -> ApiResult<Html> {
-    Ok(Html::new(get_email(&server, *index).await?.html))
+    let html = get_email(&server, *index).await?.html;
+    Ok(Html::new(
+        html.replace("src=\"cid:", &format!("src=\"{index}/images/")),
+    ))
+}
+
+#[get("/emails/{index}/images/{content_id}")]
+async fn show_inline_image(
+    server: Data<DevServer>,
+    path: Path<(usize, String)>,
+) -> ApiResult<Vec<u8>> {
+    let (index, content_id) = path.into_inner();
+    let mut images = get_email(&server, index).await?.inline_images;
+    images.remove(&content_id).ok_or(ApiError::NotFound)
 }
 
 #[get("/emails/{index}/attachment")]

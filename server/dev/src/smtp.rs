@@ -1,5 +1,6 @@
 //! A loopback SMTP server that records what it receives.
 
+use std::collections::HashMap;
 use std::io;
 use std::net::SocketAddr;
 use std::sync::Arc;
@@ -31,6 +32,9 @@ pub struct ReceivedEmail {
     pub text: String,
     pub html: String,
     pub attachments: Vec<Attachment>,
+    /// The images that `html` refers to as `cid:<key>`.
+    #[serde(skip)]
+    pub inline_images: HashMap<String, Vec<u8>>,
 }
 
 #[derive(Debug, Clone, Serialize)]
@@ -134,10 +138,16 @@ fn parse_email(recipient: &str, source: &str) -> io::Result<ReceivedEmail> {
     let message = MessageParser::default()
         .parse(source)
         .ok_or(io::ErrorKind::InvalidData)?;
-    let attachments = message.attachments().map(|part| Attachment {
-        file_name: part.attachment_name().unwrap_or_default().to_owned(),
-        content: part.contents().to_vec(),
-    });
+    let inline_images = message
+        .attachments()
+        .filter_map(|part| Some((part.content_id()?.to_owned(), part.contents().to_vec())));
+    let attachments = message
+        .attachments()
+        .filter(|part| part.content_id().is_none())
+        .map(|part| Attachment {
+            file_name: part.attachment_name().unwrap_or_default().to_owned(),
+            content: part.contents().to_vec(),
+        });
     Ok(ReceivedEmail {
         recipient: recipient.to_owned(),
         subject: message.subject().unwrap_or_default().to_owned(),
@@ -145,5 +155,6 @@ fn parse_email(recipient: &str, source: &str) -> io::Result<ReceivedEmail> {
         text: message.body_text(0).unwrap_or_default().into_owned(),
         html: message.body_html(0).unwrap_or_default().into_owned(),
         attachments: attachments.collect(),
+        inline_images: inline_images.collect(),
     })
 }

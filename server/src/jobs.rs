@@ -6,6 +6,7 @@ use actix_web::web::Data;
 
 use crate::documents::thumbnails::render_pending_thumbnails;
 use crate::error::ApiResult;
+use crate::reports::delivery::start_due_deliveries;
 use crate::state::AppState;
 
 const HOUR: Duration = Duration::from_secs(3600);
@@ -19,12 +20,21 @@ pub fn spawn_jobs(state: &Data<AppState>) {
         crate::attendance::auto_close::close_overdue_attendance,
     );
     spawn_job(state, Duration::from_secs(1), render_pending_thumbnails);
+    spawn_report_job(state);
     spawn_job(state, HOUR, crate::http::client_limit::purge_idle_clients);
     spawn_job(
         state,
         HOUR,
         crate::accounts::service::purge_expired_credentials,
     );
+}
+
+/// A delivery outlives the pass that starts it, so this job needs its own handle to the state.
+fn spawn_report_job(state: &Data<AppState>) {
+    let owned_state = state.clone();
+    spawn_job(state, Duration::from_secs(1), async move |_: &AppState| {
+        start_due_deliveries(&owned_state).await.map(drop)
+    });
 }
 
 fn spawn_job<Job>(state: &Data<AppState>, interval: Duration, run_pass: Job)

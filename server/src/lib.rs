@@ -27,6 +27,7 @@ pub mod reminders;
 pub mod rendering;
 pub mod reports;
 pub mod revisions;
+pub mod search;
 pub mod sites;
 pub mod state;
 pub mod telemetry;

@@ -42,7 +42,9 @@ export type StackParams = {
   // Reports and people
   InductionReports: SiteParams;
   InductionDetail: SiteParams & { inductionId: string };
+  EvidencePhoto: { mediaId: string; title: string; subtitle: string };
   People: SiteParams;
+  Member: SiteParams & { userId: string };
 
   // A worker's attendance
   SignIn: SiteParams | undefined;

@@ -31,6 +31,7 @@ fn configure_authenticated_routes(config: &mut ServiceConfig) {
     config.configure(crate::notices::routes::configure_routes);
     config.configure(crate::people::routes::configure_routes);
     config.configure(crate::reminders::routes::configure_routes);
+    config.configure(crate::reports::routes::configure_routes);
     config.configure(crate::revisions::routes::configure_routes);
     config.configure(crate::sites::routes::configure_routes);
 }

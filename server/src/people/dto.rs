@@ -2,7 +2,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
 use crate::accounts::models::UserRow;
-use crate::clock::UtcInstant;
+use crate::cards::models::SubmittedCardRow;
+use crate::clock::{CalendarDate, UtcInstant};
 use crate::db::Id;
 use crate::memberships::models::{InductionState, MembershipRow, Role};
 
@@ -41,10 +42,31 @@ pub struct Member {
     #[schema(required)]
     pub induction_id: Option<Id>,
     pub joined_at: UtcInstant,
+    /// The newest card of each type that the member submitted to this site.
+    pub cards: Vec<SubmittedCard>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SubmittedCard {
+    pub id: Id,
+    /// Null for the safety card.
+    #[schema(required)]
+    pub licence_type: Option<String>,
+    pub number: String,
+    /// Null for a card that does not expire.
+    #[schema(required)]
+    pub expiry_date: Option<CalendarDate>,
+    pub photo_media_id: Id,
 }
 
 impl Member {
-    pub fn new(membership: &MembershipRow, user: UserRow, owner_id: Id) -> Self {
+    pub fn new(
+        membership: &MembershipRow,
+        user: UserRow,
+        owner_id: Id,
+        cards: Vec<SubmittedCard>,
+    ) -> Self {
         Self {
             user_id: user.id,
             full_name: user.full_name,
@@ -57,6 +79,19 @@ impl Member {
             induction_state: membership.induction_state,
             induction_id: membership.induction_id,
             joined_at: membership.created_at,
+            cards,
+        }
+    }
+}
+
+impl From<SubmittedCardRow> for SubmittedCard {
+    fn from(card: SubmittedCardRow) -> Self {
+        Self {
+            id: card.id,
+            licence_type: card.licence_type,
+            number: card.number,
+            expiry_date: card.expiry_date,
+            photo_media_id: card.photo_media_id,
         }
     }
 }

@@ -2,7 +2,7 @@ use diesel::prelude::*;
 
 use crate::accounts::models::UserRow;
 use crate::db::Id;
-use crate::db::schema::{memberships, sites, users};
+use crate::db::schema::{memberships, users};
 use crate::memberships::models::MembershipRow;
 
 /// Excludes deleted accounts.
@@ -31,14 +31,4 @@ pub fn get_member(
         .filter(users::deleted_at.is_null())
         .select(MembershipRow::as_select())
         .first(connection)
-}
-
-pub fn update_owner(
-    connection: &mut SqliteConnection,
-    site_id: Id,
-    owner_id: Id,
-) -> QueryResult<usize> {
-    diesel::update(sites::table.find(site_id))
-        .set(sites::owner_id.eq(owner_id))
-        .execute(connection)
 }

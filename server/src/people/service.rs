@@ -1,13 +1,17 @@
-use diesel::SqliteConnection;
+use std::collections::HashMap;
 
-use super::dto::{Member, MemberPath};
+use diesel::{QueryResult, SqliteConnection};
+
+use super::dto::{Member, MemberPath, SubmittedCard};
 use super::queries;
+use crate::cards::queries::list_current_cards;
 use crate::db::Id;
 use crate::error::{ApiError, ApiResult};
 use crate::memberships::guards::require_manager;
 use crate::memberships::models::Role;
 use crate::memberships::queries::update_membership;
-use crate::sites::queries::get_site;
+use crate::sites::models::SiteRow;
+use crate::sites::queries::{get_site, update_site};
 use crate::state::AppState;
 
 pub async fn list_members(state: &AppState, caller_id: Id, site_id: Id) -> ApiResult<Vec<Member>> {
@@ -15,13 +19,29 @@ pub async fn list_members(state: &AppState, caller_id: Id, site_id: Id) -> ApiRe
         .db
         .read(move |connection| {
             require_manager(connection, site_id, caller_id)?;
-            let owner_id = get_site(connection, site_id)?.owner_id;
-            let members = queries::list_members(connection, site_id)?
-                .into_iter()
-                .map(|(membership, user)| Member::new(&membership, user, owner_id));
-            Ok(members.collect())
+            let site = get_site(connection, site_id)?;
+            Ok(load_members(connection, &site)?)
         })
         .await
+}
+
+pub fn load_members(connection: &mut SqliteConnection, site: &SiteRow) -> QueryResult<Vec<Member>> {
+    let rows = queries::list_members(connection, site.id)?;
+    let membership_ids: Vec<Id> = rows.iter().map(|(membership, _)| membership.id).collect();
+    let mut cards_by_membership: HashMap<Id, Vec<SubmittedCard>> = HashMap::new();
+    for card in list_current_cards(connection, &membership_ids)? {
+        cards_by_membership
+            .entry(card.membership_id)
+            .or_default()
+            .push(card.into());
+    }
+    let members = rows.into_iter().map(|(membership, user)| {
+        let cards = cards_by_membership
+            .remove(&membership.id)
+            .unwrap_or_default();
+        Member::new(&membership, user, site.owner_id, cards)
+    });
+    Ok(members.collect())
 }
 
 pub async fn set_role(
@@ -87,11 +107,12 @@ pub async fn transfer_ownership(
     new_owner_id: Id,
 ) -> ApiResult<()> {
     write_member_change(state, site_id, move |connection| {
-        require_owner(connection, site_id, caller_id)?;
+        let mut site = require_owner(connection, site_id, caller_id)?;
         if !queries::get_member(connection, site_id, new_owner_id)?.is_manager() {
             return Err(ApiError::MemberConflict("the new owner must be a manager"));
         }
-        queries::update_owner(connection, site_id, new_owner_id)?;
+        site.owner_id = new_owner_id;
+        update_site(connection, &site)?;
         Ok(())
     })
     .await
@@ -108,10 +129,15 @@ async fn write_member_change(
     Ok(())
 }
 
-fn require_owner(connection: &mut SqliteConnection, site_id: Id, user_id: Id) -> ApiResult<()> {
+fn require_owner(
+    connection: &mut SqliteConnection,
+    site_id: Id,
+    user_id: Id,
+) -> ApiResult<SiteRow> {
     require_manager(connection, site_id, user_id)?;
-    if get_site(connection, site_id)?.owner_id != user_id {
+    let site = get_site(connection, site_id)?;
+    if site.owner_id != user_id {
         return Err(ApiError::Forbidden);
     }
-    Ok(())
+    Ok(site)
 }

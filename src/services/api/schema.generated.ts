@@ -190,6 +190,57 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/inductions/{inductionId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an induction, as its worker or a manager of its site */
+        get: operations["get_induction_detail"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inductions/{inductionId}/pdf": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a complete induction's report as a PDF */
+        get: operations["download_induction_pdf"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inductions/{inductionId}/report/resend": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Queue a failed report again, with its attempt count reset */
+        post: operations["resend_report"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me": {
         parameters: {
             query?: never;
@@ -555,6 +606,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sites/{siteId}/induction-summary": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count the site's inducted members, failed reports, and expiring and expired cards */
+        get: operations["get_induction_summary"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/inductions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the site's inductions with their reports, newest first */
+        get: operations["list_inductions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sites/{siteId}/members": {
         parameters: {
             query?: never;
@@ -670,6 +755,23 @@ export interface paths {
         /** Make another manager the site's owner, as the owner */
         put: operations["transfer_ownership"];
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/reports/resend": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Queue all of the site's failed reports again */
+        post: operations["resend_failed_reports"];
         delete?: never;
         options?: never;
         head?: never;
@@ -884,6 +986,11 @@ export interface components {
         CreateSiteRequest: components["schemas"]["SiteDetails"] & {
             id: components["schemas"]["Id"];
         };
+        /**
+         * @description Why an attempt failed. The mail server's own reply is not stored, as it may quote the address.
+         * @enum {string}
+         */
+        DeliveryError: "address_rejected" | "mailbox_full" | "message_rejected" | "mail_server_unavailable" | "timed_out" | "lease_expired" | "render_failed";
         /** @description A document, with the fields of its current version. */
         Document: components["schemas"]["DocumentVersion"] & {
             category: components["schemas"]["DocumentCategory"];
@@ -948,15 +1055,97 @@ export interface components {
             /** @description Technical English, for logs and developers. */
             message: string;
         };
+        EvidenceDocument: {
+            id: components["schemas"]["Id"];
+            isOpened: boolean;
+            required: boolean;
+            title: string;
+            versionId: components["schemas"]["Id"];
+            /** Format: int32 */
+            versionNumber: number;
+        };
         /**
          * Format: uuid
          * @description A record's UUID.
          */
         Id: string;
+        InductionDetail: {
+            evidence: components["schemas"]["InductionEvidence"];
+            /** @description The worker's current number. Null once their account is deleted. */
+            mobile: string | null;
+            outstanding: components["schemas"]["OutstandingRequirements"] | null;
+            report: components["schemas"]["Report"] | null;
+            /** @description What the worker provided after the induction, newest first. */
+            updates: components["schemas"]["InductionUpdate"][];
+        };
+        /** @description What the worker was shown and submitted. Later changes to the site never affect it. */
+        InductionEvidence: {
+            cards: components["schemas"]["SubmittedCard"][];
+            company: string;
+            completedAt: components["schemas"]["UtcInstant"];
+            documents: components["schemas"]["EvidenceDocument"][];
+            fullName: string;
+            hasClockWarning: boolean;
+            id: components["schemas"]["Id"];
+            isReceivedLate: boolean;
+            notices: components["schemas"]["RevisionNotice"][];
+            receivedAt: components["schemas"]["UtcInstant"];
+            rulesAcknowledgedAt: components["schemas"]["UtcInstant"];
+            signatureMediaId: components["schemas"]["Id"];
+            siteAddress: string;
+            siteName: string;
+            status: components["schemas"]["InductionStatus"];
+            trade: string;
+            userId: components["schemas"]["Id"];
+        };
+        InductionListItem: {
+            company: string;
+            completedAt: components["schemas"]["UtcInstant"];
+            fullName: string;
+            id: components["schemas"]["Id"];
+            report: components["schemas"]["Report"] | null;
+        };
+        InductionPage: {
+            /**
+             * Format: int64
+             * @description For the whole site, whatever the filter.
+             */
+            failedReportCount: number;
+            items: components["schemas"]["InductionListItem"][];
+            nextCursor: components["schemas"]["Id"] | null;
+        };
         /** @enum {string} */
         InductionState: "not_inducted" | "pending_upload" | "inducted";
         /** @enum {string} */
         InductionStatus: "pending_upload" | "complete" | "superseded";
+        /** @description The counts of members and cards exclude blocked members and deleted accounts. */
+        InductionSummary: {
+            expiredCardCount: number;
+            expiringCardCount: number;
+            /** Format: int64 */
+            failedReportCount: number;
+            inductedCount: number;
+            memberCount: number;
+        };
+        InductionUpdate: {
+            id: components["schemas"]["Id"];
+            occurredAt: components["schemas"]["UtcInstant"];
+            subject: components["schemas"]["InductionUpdateSubject"];
+        };
+        InductionUpdateSubject: {
+            /** @enum {string} */
+            kind: "notices";
+        } | {
+            /** @enum {string} */
+            kind: "document";
+            title: string;
+            /** Format: int32 */
+            version: number;
+        } | {
+            card: components["schemas"]["SubmittedCard"];
+            /** @enum {string} */
+            kind: "card";
+        };
         Login: {
             tokens: components["schemas"]["Tokens"];
             user: components["schemas"]["User"];
@@ -970,6 +1159,8 @@ export interface components {
             userId: components["schemas"]["Id"];
         };
         Member: {
+            /** @description The newest card of each type that the member submitted to this site. */
+            cards: components["schemas"]["SubmittedCard"][];
             company: string;
             fullName: string;
             inductionId: components["schemas"]["Id"] | null;
@@ -1037,6 +1228,19 @@ export interface components {
             /** @description The order that the caller last read, to detect a concurrent change. */
             previousNoticeIds: components["schemas"]["Id"][];
         };
+        /** @description The delivery of an induction's e-mail. */
+        Report: {
+            /** Format: int32 */
+            attempts: number;
+            lastError: components["schemas"]["DeliveryError"] | null;
+            nextAttemptAt: components["schemas"]["UtcInstant"] | null;
+            sentAt: components["schemas"]["UtcInstant"] | null;
+            status: components["schemas"]["ReportStatus"];
+            /** @description The address of the latest attempt. Null before the first, or if its account was deleted. */
+            toEmail: string | null;
+        };
+        /** @enum {string} */
+        ReportStatus: "queued" | "sending" | "sent" | "failed";
         RevisionContent: {
             addressText: string;
             name: string;
@@ -1177,6 +1381,14 @@ export interface components {
             sentAt: components["schemas"]["UtcInstant"];
             signature: components["schemas"]["SignatureSubmission"];
             siteId: components["schemas"]["Id"];
+        };
+        SubmittedCard: {
+            expiryDate: components["schemas"]["CalendarDate"] | null;
+            id: components["schemas"]["Id"];
+            /** @description Null for the safety card. */
+            licenceType: string | null;
+            number: string;
+            photoMediaId: components["schemas"]["Id"];
         };
         SubmittedInduction: {
             id: components["schemas"]["Id"];
@@ -1652,6 +1864,94 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["SubmittedInduction"];
                 };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_induction_detail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                inductionId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InductionDetail"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    download_induction_pdf: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                inductionId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": components["schemas"]["BinaryBody"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    resend_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                inductionId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description The request was refused or failed */
             default: {
@@ -2570,6 +2870,73 @@ export interface operations {
             };
         };
     };
+    get_induction_summary: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InductionSummary"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_inductions: {
+        parameters: {
+            query?: {
+                /** @description Words that must all occur in the name, company or trade, ignoring case and accents. */
+                search?: string;
+                /** @description `queued` includes the reports that are being sent. */
+                status?: "queued" | "sending" | "sent" | "failed";
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["schemas"]["Id"];
+            };
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InductionPage"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_members: {
         parameters: {
             query?: never;
@@ -2833,6 +3200,34 @@ export interface operations {
                 "application/json": components["schemas"]["TransferOwnershipRequest"];
             };
         };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    resend_failed_reports: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
         responses: {
             204: {
                 headers: {

@@ -3,12 +3,13 @@
 mod app;
 pub mod attendance;
 mod client;
-pub mod documents;
 mod codes;
 pub mod command;
+pub mod documents;
 pub mod files;
 pub mod inductions;
 pub mod people;
+pub mod reports;
 pub mod sites;
 
 pub use app::{TestApp, build_http_client, parse_instant};

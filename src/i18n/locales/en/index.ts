@@ -6,6 +6,8 @@ export { documents } from './documents';
 export { errors } from './errors';
 export { home } from './home';
 export { induction } from './induction';
+export { people } from './people';
+export { reports } from './reports';
 export { sync } from './sync';
 export { register } from './register';
 export { time } from './time';

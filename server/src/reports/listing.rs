@@ -1,0 +1,82 @@
+use super::dto::{InductionListItem, InductionListParams, InductionPage, InductionSummary};
+use super::queries::{self, InductionFilter};
+use crate::cards::expiry::{ExpiryStatus, get_expiry_status};
+use crate::db::Id;
+use crate::error::ApiResult;
+use crate::inductions::queries::get_induction;
+use crate::memberships::guards::require_manager;
+use crate::memberships::models::InductionState;
+use crate::people::service::load_members;
+use crate::search::SearchQuery;
+use crate::sites::queries::get_site;
+use crate::state::AppState;
+
+const PAGE_SIZE: usize = 30;
+
+pub async fn list_inductions(
+    state: &AppState,
+    user_id: Id,
+    site_id: Id,
+    params: InductionListParams,
+) -> ApiResult<InductionPage> {
+    state
+        .db
+        .read(move |connection| {
+            require_manager(connection, site_id, user_id)?;
+            let filter = InductionFilter {
+                site_id,
+                status: params.status,
+                search: SearchQuery::new(params.search.as_deref().unwrap_or_default()),
+                cursor: params
+                    .cursor
+                    .map(|induction_id| get_induction(connection, induction_id))
+                    .transpose()?,
+            };
+            let rows = queries::list_inductions(connection, &filter, PAGE_SIZE + 1)?;
+            Ok(InductionPage {
+                next_cursor: (rows.len() > PAGE_SIZE).then(|| rows[PAGE_SIZE - 1].0.id),
+                items: rows
+                    .into_iter()
+                    .take(PAGE_SIZE)
+                    .map(|(induction, report)| InductionListItem::new(induction, report))
+                    .collect(),
+                failed_report_count: queries::count_failed_reports(connection, site_id)?,
+            })
+        })
+        .await
+}
+
+pub async fn get_induction_summary(
+    state: &AppState,
+    user_id: Id,
+    site_id: Id,
+) -> ApiResult<InductionSummary> {
+    let now = state.clock.now();
+    state
+        .db
+        .read(move |connection| {
+            require_manager(connection, site_id, user_id)?;
+            let site = get_site(connection, site_id)?;
+            let time_zone = site.load_time_zone()?;
+            let mut members = load_members(connection, &site)?;
+            members.retain(|member| !member.is_blocked);
+            let count_cards = |status: ExpiryStatus| {
+                members
+                    .iter()
+                    .flat_map(|member| &member.cards)
+                    .filter(|card| get_expiry_status(card.expiry_date, now, &time_zone) == status)
+                    .count()
+            };
+            Ok(InductionSummary {
+                member_count: members.len(),
+                inducted_count: members
+                    .iter()
+                    .filter(|member| member.induction_state == InductionState::Inducted)
+                    .count(),
+                failed_report_count: queries::count_failed_reports(connection, site_id)?,
+                expiring_card_count: count_cards(ExpiryStatus::Expiring),
+                expired_card_count: count_cards(ExpiryStatus::Expired),
+            })
+        })
+        .await
+}

@@ -1,0 +1,110 @@
+export const reports = {
+  title: 'Induction reports',
+  inductedCount: '{{count}} inducted',
+  failedCount: '{{count}} failed',
+  resend_one: 'Resend',
+  resend_other: 'Resend all',
+  changeAddress: 'Change address',
+  addAddress: 'Add address',
+  status: {
+    all: 'All',
+    pending_upload: 'Pending upload',
+    queued: 'Queued',
+    sending: 'Sending',
+    sent: 'Sent',
+    failed: 'Failed',
+  },
+  delivery: {
+    noAddress:
+      'Report queued. It will be sent once this site has a report address.',
+    queued: 'Report queued for {{address}}. Sending at {{time}}.',
+    retrying: 'Report queued: {{cause}}. Next try at {{time}}.',
+    sending: 'Sending the report to {{address}}.',
+    sent: 'Report sent to {{address}} on {{time}}.',
+    failed: 'Report failed: {{cause}}.',
+    unknownAddress: 'the previous address',
+  },
+  /** One entry for each delivery error of the API. */
+  cause: {
+    address_rejected: '{{address}} doesn’t accept mail',
+    mailbox_full: 'the mailbox of {{address}} has no room for it',
+    message_rejected: 'the mail server refused the message to {{address}}',
+    mail_server_unavailable:
+      'the mail server wasn’t available to send to {{address}}',
+    timed_out: 'the mail server took too long to send to {{address}}',
+    lease_expired: 'sending to {{address}} was interrupted',
+    render_failed: 'the PDF for {{address}} couldn’t be made',
+  },
+  list: {
+    search: 'Search name, company or trade',
+    loadFailed: 'Can’t load reports',
+    showOlder: 'Show older',
+    nextTry: 'Next try at {{time}}',
+    needsAddress: 'Waiting for a report address',
+    failedBanner_one: '{{count}} report couldn’t be e-mailed.',
+    failedBanner_other: '{{count}} reports couldn’t be e-mailed.',
+    empty: {
+      title: 'No inductions yet',
+      message:
+        'Each worker’s report appears here as soon as they finish their induction.',
+      action: 'Share the site code',
+    },
+    emptyStatus: {
+      queued: 'No queued reports',
+      sent: 'No sent reports',
+      failed: 'No failed reports',
+      action: 'Show all',
+    },
+  },
+  requeued_one: 'Report queued again',
+  requeued_other: 'Reports queued again',
+  detail: {
+    title: 'Induction',
+    ownTitle: 'My induction',
+    loadFailed: 'Can’t load this induction',
+    sharePdf: 'Share PDF',
+    savePdf: 'Save a copy',
+    fileName: 'Induction - {{name}} - {{site}} - {{date}}.pdf',
+    pending_upload:
+      'Pending upload. The photos and signature appear here once the phone has sent them.',
+    superseded:
+      'A later induction replaced this one before its photos arrived.',
+    clockWarning:
+      'The phone’s clock was more than 5 minutes out. Received {{time}}.',
+    receivedLate:
+      'Received {{time}}, after the site was closed or the worker was blocked.',
+    noticeCount_one: '{{count}} rule or notice',
+    noticeCount_other: '{{count}} rules and notices',
+    noticesTitle: 'Rules and notices',
+    noticesSubtitle: 'As they were shown on {{time}}',
+    ticked: 'Ticked {{time}}',
+    version: 'Version {{version}}',
+    opened: 'opened',
+    notOpened: 'optional, not opened',
+    nothingShown:
+      'The site had no rules, notices or safety documents at the time.',
+    signature: 'Signature of {{name}}',
+    signatureUnavailable: 'Can’t load the signature',
+    signed: 'Signed {{time}}',
+  },
+  outstanding: {
+    title: 'Missing since this induction',
+    hint: 'The app asks for these at the next sign-in.',
+    document: 'Version {{version}} not opened',
+    noticeCount_one: '{{count}} new or changed notice',
+    noticeCount_other: '{{count}} new or changed notices',
+    notices: 'Not ticked',
+    licence: 'Now required, not provided',
+  },
+  updates: {
+    title: 'Added since this induction',
+    notices: 'Changed rules and notices',
+    document: 'Version {{version}} opened {{time}}',
+    card: 'No. {{number}} sent {{time}}',
+  },
+  photo: {
+    label: 'Photo: {{title}}',
+    loadFailed: 'Can’t load this photo',
+    hint: 'Pinch or double-tap to zoom',
+  },
+} as const;

@@ -58,13 +58,14 @@ function closeStaleRecords(
   records: OwnAttendance[],
   now: number,
 ): OwnAttendance[] {
-  const latestArrival = Math.max(
-    ...records.filter(isOpenAttendance).map(getLatestArrival),
-  );
+  const newestOpenRecord = records
+    .filter(isOpenAttendance)
+    .sort((first, second) => getLatestArrival(first) - getLatestArrival(second))
+    .at(-1);
   return records.map(record => {
-    const arrival = getLatestArrival(record);
     const isStale =
-      arrival < latestArrival || now - arrival >= AUTO_CLOSE_AFTER_MS;
+      record !== newestOpenRecord ||
+      now - getLatestArrival(record) >= AUTO_CLOSE_AFTER_MS;
     return isOpenAttendance(record) && isStale
       ? { ...record, status: 'auto_closed' }
       : record;

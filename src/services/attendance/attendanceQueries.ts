@@ -68,6 +68,7 @@ export async function cacheAttendance(
     detail => detail && { ...detail, attendance },
   );
   queryClient.invalidateQueries({ queryKey: ['attendance'] });
+  queryClient.invalidateQueries({ queryKey: ['history'] });
   queryClient.invalidateQueries({ queryKey: getSiteKey(attendance.siteId) });
 }
 

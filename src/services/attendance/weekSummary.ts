@@ -4,14 +4,11 @@ import {
   toMilliseconds,
   type CalendarDate,
 } from '../../utils/time';
+import { DAYS_PER_WEEK, type DateRange } from '../register/dateRanges';
 import type { OwnAttendance } from './applyOutboxItems';
 import { getArrivalDate, getDurationMs } from './attendanceTimes';
 
-export const DAYS_PER_WEEK = 7;
-
-export interface WeekSummary {
-  startDate: CalendarDate;
-  endDate: CalendarDate;
+export interface WeekSummary extends DateRange {
   /** Each record that overlaps the week, including one that began before it. */
   records: OwnAttendance[];
   days: { date: CalendarDate; durationMs: number }[];

@@ -11,7 +11,7 @@ export const sync = {
     sending: 'Sending',
   },
   empty: {
-    title: 'Everything’s been sent',
+    title: 'Nothing waiting to send',
     message:
       'Anything you do without signal waits here until you’re back online.',
   },

@@ -15,6 +15,7 @@ import { sizes } from '../../../themes';
 import { QueryContent } from '../../common/QueryContent';
 import { UnsentItemsBanner } from '../../sync/UnsentItemsBanner';
 import { DayRow } from './DayRow';
+import { TimesheetButton } from './TimesheetButton';
 import { useWeekSummary } from './useWeekSummary';
 import { WeekCard } from './WeekCard';
 
@@ -33,6 +34,7 @@ export function MyDaysScreen() {
     <Screen isTab onRefresh={week.query.refetch}>
       <Row justify="space-between" style={styles.titleRow}>
         <PageTitle title={t('attendance.myDays.title')} />
+        {week.hasRecords && <TimesheetButton endDate={week.summary.endDate} />}
       </Row>
       {week.hasRecords && <WeekCard week={week} />}
       <UnsentItemsBanner />

@@ -6,10 +6,8 @@ import {
   useOwnAttendanceQuery,
 } from '../../../services/attendance/attendanceHooks';
 import { getArrivalDate } from '../../../services/attendance/attendanceTimes';
-import {
-  DAYS_PER_WEEK,
-  summarizeWeek,
-} from '../../../services/attendance/weekSummary';
+import { summarizeWeek } from '../../../services/attendance/weekSummary';
+import { DAYS_PER_WEEK } from '../../../services/register/dateRanges';
 import { addDays, getStartOfPeriod, toCalendarDate } from '../../../utils/time';
 
 export type WeekState = ReturnType<typeof useWeekSummary>;

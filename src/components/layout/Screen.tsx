@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -43,8 +43,7 @@ export function Screen({
   const barStyle =
     useActiveColorScheme() === 'dark' ? 'light-content' : 'dark-content';
   const refreshControl = useRefreshControl(onRefresh);
-  const scrollViewRef = useRef<ScrollView>(null);
-  useFocusedInputScroll(scrollViewRef, isFocused);
+  const focusedInputScrollProps = useFocusedInputScroll();
 
   const bottomInset = isTab
     ? TAB_BUTTON_CLEARANCE
@@ -61,7 +60,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
-          ref={scrollViewRef}
+          {...focusedInputScrollProps}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[

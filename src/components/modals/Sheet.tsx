@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   useWindowDimensions,
   View,
@@ -49,13 +50,16 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   // react-native-modal treats a duration of 0 as its default.
   const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+  // On iOS, onModalHide comes before the native dismissal has finished. Only iOS sends onDismiss.
+  const closedCallbackProps =
+    Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed };
   return (
     <Modal
       aria-label={title}
       isVisible={isOpen}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onClosed}
+      {...closedCallbackProps}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
@@ -69,6 +73,8 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // A Screen behind the sheet must not scroll to an input that is in the sheet.
+        onFocus={event => event.stopPropagation()}
         style={[styles.sheet, !isScrollable && styles.fill]}
       >
         <Row gap="md" style={styles.header}>

@@ -28,6 +28,7 @@ pub mod rendering;
 pub mod reports;
 pub mod revisions;
 pub mod search;
+pub mod roll_calls;
 pub mod sites;
 pub mod state;
 pub mod telemetry;

@@ -21,6 +21,7 @@ pub const MAX_LICENCE_TYPES_PER_SITE: usize = 30;
 pub const MAX_REASON_PRESETS_PER_SITE: usize = 30;
 pub const MAX_NOTICES_PER_SITE: usize = 200;
 pub const MAX_DOCUMENTS_PER_SITE: usize = 2000;
+pub const MAX_PEOPLE_PER_ROLL_CALL: usize = 5000;
 pub const MAX_PDF_REGISTER_ROWS: usize = 10_000;
 
 pub const MAX_SAVED_CARDS_PER_USER: usize = 100;

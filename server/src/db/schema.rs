@@ -203,6 +203,24 @@ diesel::table! {
 }
 
 diesel::table! {
+    roll_calls (id) {
+        id -> Binary,
+        site_id -> Binary,
+        taken_by_id -> Binary,
+        taken_by_name -> Text,
+        started_at -> BigInt,
+        finished_at -> BigInt,
+        listed_at -> Nullable<BigInt>,
+        received_at -> BigInt,
+        clock_offset_ms -> BigInt,
+        is_received_late -> Bool,
+        safe_count -> Integer,
+        not_seen_count -> Integer,
+        people -> Text,
+    }
+}
+
+diesel::table! {
     saved_cards (id) {
         id -> Binary,
         user_id -> Binary,
@@ -310,6 +328,8 @@ diesel::joinable!(notices -> sites (site_id));
 diesel::joinable!(refresh_tokens -> token_families (family_id));
 diesel::joinable!(reports -> inductions (induction_id));
 diesel::joinable!(reports -> sites (site_id));
+diesel::joinable!(roll_calls -> sites (site_id));
+diesel::joinable!(roll_calls -> users (taken_by_id));
 diesel::joinable!(saved_cards -> media (photo_media_id));
 diesel::joinable!(saved_cards -> users (user_id));
 diesel::joinable!(site_revisions -> sites (site_id));
@@ -338,6 +358,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     rate_limit_events,
     refresh_tokens,
     reports,
+    roll_calls,
     saved_cards,
     site_revisions,
     sites,

@@ -33,5 +33,6 @@ fn configure_authenticated_routes(config: &mut ServiceConfig) {
     config.configure(crate::reminders::routes::configure_routes);
     config.configure(crate::reports::routes::configure_routes);
     config.configure(crate::revisions::routes::configure_routes);
+    config.configure(crate::roll_calls::routes::configure_routes);
     config.configure(crate::sites::routes::configure_routes);
 }

@@ -19,6 +19,7 @@ mod report_detail;
 mod report_email;
 mod report_list;
 mod report_queue;
+mod roll_calls;
 mod site_creation;
 mod site_lookup;
 mod sms_limits;

@@ -795,6 +795,58 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sites/{siteId}/roll-calls": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a site's roll calls, newest first */
+        get: operations["list_roll_calls"];
+        put?: never;
+        /** Record a finished roll call */
+        post: operations["create_roll_call"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/roll-calls/{rollCallId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get one roll call with each person's result */
+        get: operations["get_roll_call"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/roll-calls/{rollCallId}/pdf": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download one roll call as a PDF */
+        get: operations["download_roll_call_pdf"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sites/{siteId}/status": {
         parameters: {
             query?: never;
@@ -982,6 +1034,15 @@ export interface components {
             id: components["schemas"]["Id"];
             pinned: boolean;
             text: string;
+        };
+        CreateRollCallRequest: {
+            finishedAt: components["schemas"]["UtcInstant"];
+            id: components["schemas"]["Id"];
+            listedAt: components["schemas"]["UtcInstant"] | null;
+            people: components["schemas"]["RollCallPerson"][];
+            /** @description The device's clock when it sent this request. */
+            sentAt: components["schemas"]["UtcInstant"];
+            startedAt: components["schemas"]["UtcInstant"];
         };
         CreateSiteRequest: components["schemas"]["SiteDetails"] & {
             id: components["schemas"]["Id"];
@@ -1270,6 +1331,42 @@ export interface components {
         };
         /** @enum {string} */
         Role: "worker" | "manager";
+        RollCall: {
+            /** @description Those not seen come first, and each group is in order of name. */
+            people: components["schemas"]["RollCallPerson"][];
+            summary: components["schemas"]["RollCallSummary"];
+        };
+        RollCallPage: {
+            items: components["schemas"]["RollCallSummary"][];
+            nextCursor: components["schemas"]["Id"] | null;
+        };
+        /** @description One person as listed, with their result. It holds no contact, so account deletion leaves it alone. */
+        RollCallPerson: {
+            arrivedAt: components["schemas"]["UtcInstant"] | null;
+            company: string | null;
+            fullName: string;
+            /** @description Whether a newer list, loaded during the roll call, no longer had this person. */
+            isNoLongerListed: boolean;
+            kind: components["schemas"]["RollCallPersonKind"];
+            markedSafeAt: components["schemas"]["UtcInstant"] | null;
+        };
+        /** @enum {string} */
+        RollCallPersonKind: "member" | "visitor" | "added";
+        RollCallSummary: {
+            finishedAt: components["schemas"]["UtcInstant"];
+            /** @description Whether the phone's clock was more than 5 minutes out. */
+            hasClockWarning: boolean;
+            id: components["schemas"]["Id"];
+            /** @description Whether it arrived after the site was archived. */
+            isReceivedLate: boolean;
+            listedAt: components["schemas"]["UtcInstant"] | null;
+            /** Format: int32 */
+            notSeenCount: number;
+            /** Format: int32 */
+            safeCount: number;
+            startedAt: components["schemas"]["UtcInstant"];
+            takenByName: string;
+        };
         SaveCardRequest: {
             card: components["schemas"]["CardDetails"];
             id: components["schemas"]["Id"];
@@ -3263,6 +3360,135 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["SiteRevision"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_roll_calls: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["schemas"]["Id"] | null;
+            };
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RollCallPage"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_roll_call: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateRollCallRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RollCall"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_roll_call: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+                rollCallId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RollCall"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    download_roll_call_pdf: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+                rollCallId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": components["schemas"]["BinaryBody"];
                 };
             };
             /** @description The request was refused or failed */

@@ -5,6 +5,7 @@ import { inductionScreens } from './groups/inductionScreens';
 import { viewerScreens } from './groups/viewerScreens';
 import { attendanceScreens } from './groups/attendanceScreens';
 import { registerScreens } from './groups/registerScreens';
+import { rollCallScreens } from './groups/rollCallScreens';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -28,6 +29,7 @@ export function UserNavigator() {
           {viewerScreens}
           {attendanceScreens}
           {registerScreens}
+          {rollCallScreens}
         </>
       )}
     </Stack.Navigator>

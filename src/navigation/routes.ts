@@ -59,6 +59,7 @@ export type StackParams = {
 
   // Roll calls
   RollCall: SiteParams;
+  RollCallDetail: SiteParams & { rollCallId: string };
 
   // Documents
   Plans: SiteParams;

@@ -3,6 +3,7 @@ import { cardCommandHandlers } from '../cards/cardCommands';
 import { documentCommandHandlers } from '../documents/documentCommands';
 import { inductionCommandHandlers } from '../induction/inductionCommands';
 import { mediaCommandHandlers } from '../media/mediaCommands';
+import { rollCallCommandHandlers } from '../rollCalls/rollCallCommands';
 import type { UserServices } from '../session/UserServices';
 import type { CommandHandler } from './CommandHandler';
 import { Outbox } from './Outbox';
@@ -14,6 +15,7 @@ const commandHandlers = {
   ...documentCommandHandlers,
   ...inductionCommandHandlers,
   ...mediaCommandHandlers,
+  ...rollCallCommandHandlers,
 };
 
 export type CommandKind = keyof typeof commandHandlers;

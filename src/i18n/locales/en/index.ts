@@ -10,5 +10,6 @@ export { people } from './people';
 export { reports } from './reports';
 export { sync } from './sync';
 export { register } from './register';
+export { rollCalls } from './rollCalls';
 export { time } from './time';
 export { viewer } from './viewer';

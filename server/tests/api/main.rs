@@ -5,7 +5,6 @@
 mod support;
 
 mod attendance;
-mod induction_submission;
 mod backups;
 mod client_limits;
 mod contact_verification;

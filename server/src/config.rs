@@ -41,6 +41,14 @@ pub struct Config {
     )]
     pub public_url: Url,
 
+    /// The iPhone app's store page, offered to someone who scans a gate poster
+    #[arg(long, env = "TALLYGATE_APP_STORE_URL")]
+    pub app_store_url: Option<Url>,
+
+    /// The Android app's store page, offered to someone who scans a gate poster
+    #[arg(long, env = "TALLYGATE_PLAY_STORE_URL")]
+    pub play_store_url: Option<Url>,
+
     /// Secret that signs access tokens
     #[arg(
         long,

@@ -22,6 +22,7 @@ pub mod memberships;
 pub mod messaging;
 pub mod notices;
 pub mod people;
+pub mod posters;
 pub mod rate_limits;
 pub mod reminders;
 pub mod rendering;

@@ -16,6 +16,7 @@ fn configure_public_routes(config: &mut ServiceConfig) {
     config.configure(super::health::configure_public_routes);
     config.configure(crate::accounts::routes::configure_public_routes);
     config.configure(crate::board::routes::configure_public_routes);
+    config.configure(crate::posters::routes::configure_public_routes);
 }
 
 fn configure_authenticated_routes(config: &mut ServiceConfig) {
@@ -32,6 +33,7 @@ fn configure_authenticated_routes(config: &mut ServiceConfig) {
     config.configure(crate::people::routes::configure_routes);
     config.configure(crate::reminders::routes::configure_routes);
     config.configure(crate::reports::routes::configure_routes);
+    config.configure(crate::posters::routes::configure_routes);
     config.configure(crate::revisions::routes::configure_routes);
     config.configure(crate::roll_calls::routes::configure_routes);
     config.configure(crate::sites::routes::configure_routes);

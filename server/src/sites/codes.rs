@@ -27,6 +27,10 @@ pub fn normalize_code(input: &str) -> String {
         .collect()
 }
 
+pub fn is_well_formed_code(code: &str) -> bool {
+    code.len() == CODE_LENGTH && code.bytes().all(|byte| ALPHABET.contains(&byte))
+}
+
 fn generate_code() -> String {
     (0..CODE_LENGTH)
         .map(|_| char::from(ALPHABET[rand::random_range(0..ALPHABET.len())]))

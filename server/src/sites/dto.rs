@@ -63,10 +63,28 @@ pub struct SiteSettings {
     #[schema(required)]
     pub report_email: Option<String>,
     pub edit_version: i32,
+    /// Whether the site has safety records, which forbid its deletion.
+    pub has_records: bool,
+}
+
+impl SiteSettings {
+    pub fn new(site: &SiteRow, has_records: bool) -> Self {
+        Self {
+            code: site.code.clone(),
+            report_email: site.report_email.clone(),
+            edit_version: site.edit_version,
+            has_records,
+        }
+    }
 }
 
 impl Site {
-    pub fn new(site: SiteRow, membership: &MembershipRow, managers: Vec<UserRow>) -> Self {
+    pub fn new(
+        site: SiteRow,
+        membership: &MembershipRow,
+        managers: Vec<UserRow>,
+        settings: Option<SiteSettings>,
+    ) -> Self {
         Self {
             id: site.id,
             status: if site.is_archived() {
@@ -89,11 +107,7 @@ impl Site {
                 induction_id: membership.induction_id,
             },
             managers: managers.into_iter().map(ManagerContact::from).collect(),
-            settings: membership.is_manager().then_some(SiteSettings {
-                code: site.code,
-                report_email: site.report_email,
-                edit_version: site.edit_version,
-            }),
+            settings,
         }
     }
 }

@@ -57,8 +57,11 @@ fn parse_time_zone_name(name: &str) -> ApiResult<String> {
 }
 
 #[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct CreateSiteRequest {
     pub id: Id,
+    /// A site that the caller manages, whose notices and safety documents are copied.
+    pub template_site_id: Option<Id>,
     #[serde(flatten)]
     pub details: SiteDetails,
 }

@@ -7,7 +7,7 @@ use super::requests::{
     ChangeSiteCodeRequest, CreateSiteRequest, LookUpSiteRequest, SetSiteStatusRequest,
     UpdateSiteRequest,
 };
-use super::{management, service};
+use super::{creation, management, service};
 use crate::db::Id;
 use crate::error::ApiResult;
 use crate::http::CurrentUser;
@@ -40,7 +40,7 @@ async fn create_site(
     user: CurrentUser,
     body: Json<CreateSiteRequest>,
 ) -> ApiResult<Json<Site>> {
-    service::create_site(&state, user.id, body.into_inner())
+    creation::create_site(&state, user.id, body.into_inner())
         .await
         .map(Json)
 }

@@ -1,19 +1,17 @@
 use diesel::prelude::*;
 use jiff::SignedDuration;
 
-use super::codes::{issue_code, normalize_code};
-use super::dto::Site;
+use super::codes::normalize_code;
+use super::dto::{Site, SiteSettings};
 use super::models::SiteRow;
 use super::queries;
-use super::requests::CreateSiteRequest;
 use crate::accounts::profile::require_profile;
 use crate::clock::UtcInstant;
-use crate::db::{Id, JsonColumn};
+use crate::db::Id;
 use crate::error::{ApiError, ApiResult};
 use crate::memberships::models::{MembershipRow, Role};
 use crate::memberships::queries::{find_membership, insert_membership, update_membership};
 use crate::rate_limits::RateLimit;
-use crate::revisions::service::record_revision;
 use crate::state::AppState;
 
 const FAILED_LOOKUP_LIMIT: RateLimit = RateLimit {
@@ -30,30 +28,6 @@ pub async fn list_sites(state: &AppState, user_id: Id) -> ApiResult<Vec<Site>> {
                 .into_iter()
                 .map(|(site, membership)| build_site(connection, site, &membership))
                 .collect()
-        })
-        .await
-}
-
-pub async fn create_site(
-    state: &AppState,
-    user_id: Id,
-    request: CreateSiteRequest,
-) -> ApiResult<Site> {
-    let now = state.clock.now();
-    state
-        .db
-        .write(move |connection| {
-            if let Some(site) = queries::get_site(connection, request.id).optional()? {
-                let membership = find_membership(connection, site.id, user_id)?
-                    .filter(MembershipRow::is_manager)
-                    .ok_or(ApiError::IdConflict)?;
-                return build_site(connection, site, &membership);
-            }
-            require_profile(connection, user_id)?;
-            let site = insert_new_site(connection, user_id, &request, now)?;
-            let membership = MembershipRow::new(&site, user_id, Role::Manager, now);
-            insert_membership(connection, &membership)?;
-            build_site(connection, site, &membership)
         })
         .await
 }
@@ -108,33 +82,13 @@ pub fn build_site(
     } else {
         Vec::new()
     };
-    Ok(Site::new(site, membership, managers))
-}
-
-fn insert_new_site(
-    connection: &mut SqliteConnection,
-    owner_id: Id,
-    request: &CreateSiteRequest,
-    now: UtcInstant,
-) -> ApiResult<SiteRow> {
-    let details = request.details.validate()?;
-    let site = SiteRow {
-        id: request.id,
-        code: issue_code(connection)?,
-        owner_id,
-        name: details.name,
-        address_text: details.address_text,
-        time_zone: details.time_zone,
-        report_email: Some(details.report_email),
-        required_licence_types: JsonColumn(details.required_licence_types),
-        reason_presets: JsonColumn(details.reason_presets),
-        revision_number: 0,
-        edit_version: 1,
-        created_at: now,
-        archived_at: None,
+    let settings = if membership.is_manager() {
+        let has_records = queries::has_records(connection, site.id)?;
+        Some(SiteSettings::new(&site, has_records))
+    } else {
+        None
     };
-    queries::insert_site(connection, &site)?;
-    Ok(record_revision(connection, site.id, now)?)
+    Ok(Site::new(site, membership, managers, settings))
 }
 
 fn join_site(

@@ -54,6 +54,16 @@ impl TestApp {
 }
 
 impl TestSite {
+    /// `suffix` is empty, or starts with a slash.
+    pub fn build_path(&self, suffix: &str) -> String {
+        format!("/sites/{}{suffix}", self.id)
+    }
+
+    pub async fn get_revision(&self) -> Value {
+        let path = self.build_path("/revision");
+        self.manager.get(&path).await.expect_success()
+    }
+
     /// Returns the site as its owner sees it.
     pub async fn get_details(&self) -> Value {
         let sites = self.manager.get("/sites").await.expect_success();
@@ -73,12 +83,12 @@ impl TestSite {
 
     pub async fn update_details(&self, overrides: Value) -> Value {
         let request = self.build_update_request(overrides).await;
-        let path = format!("/sites/{}", self.id);
+        let path = self.build_path("");
         self.manager.put(&path, &request).await.expect_success()
     }
 
     pub async fn set_status(&self, status: &str) -> Value {
-        let path = format!("/sites/{}/status", self.id);
+        let path = self.build_path("/status");
         let request = json!({ "status": status });
         self.manager.put(&path, &request).await.expect_success()
     }
@@ -88,7 +98,7 @@ impl TestSite {
     }
 
     pub async fn create_notice(&self, text: &str) -> Value {
-        let path = format!("/sites/{}/notices", self.id);
+        let path = self.build_path("/notices");
         let request = json!({ "id": Id::generate(), "text": text, "pinned": false });
         self.manager.post(&path, &request).await.expect_success()
     }

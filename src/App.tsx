@@ -6,6 +6,7 @@ import { CrashBoundary, ToastProvider } from './components';
 import { DeviceContext, useDevice, type Device } from './device';
 import { useAsyncValue } from './hooks/useAsyncValue';
 import { i18n } from './i18n';
+import { SiteLinkListener } from './navigation/deepLinks';
 import { RootNavigator } from './navigation/RootNavigator';
 import { openReduxStore } from './redux/store';
 import { SessionProvider } from './services/session/SessionProvider';
@@ -19,6 +20,7 @@ export function App({ device }: { device: Device }) {
         <CrashBoundary onCrash={() => device.splash.hide()}>
           <DeviceContext value={device}>
             <ReduxProvider>
+              <SiteLinkListener />
               <ThemeProvider>
                 <ToastProvider>
                   <SessionProvider>

@@ -45,6 +45,7 @@ export function buildManagedSite(
       code: 'K7M4QX',
       reportEmail: 'office@example.com',
       editVersion: 1,
+      hasRecords: true,
     },
     ...overrides,
   });

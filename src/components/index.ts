@@ -35,6 +35,7 @@ export * from './layout/Titles';
 export * from './lists/CardList';
 export * from './lists/ListCard';
 export * from './lists/ListRow';
+export * from './lists/reorder/ReorderableList';
 export * from './lists/Tiles';
 export * from './modals/ConfirmSheet';
 export * from './modals/OptionSheet';

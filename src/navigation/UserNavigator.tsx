@@ -6,6 +6,7 @@ import { viewerScreens } from './groups/viewerScreens';
 import { attendanceScreens } from './groups/attendanceScreens';
 import { registerScreens } from './groups/registerScreens';
 import { rollCallScreens } from './groups/rollCallScreens';
+import { siteScreens } from './groups/siteScreens';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,6 +31,7 @@ export function UserNavigator() {
           {attendanceScreens}
           {registerScreens}
           {rollCallScreens}
+          {siteScreens}
         </>
       )}
     </Stack.Navigator>

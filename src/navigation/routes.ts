@@ -30,6 +30,8 @@ export type StackParams = {
   SiteCode: SiteParams;
   ReportAddress: SiteParams;
   Notices: SiteParams;
+  NoticeEditor: SiteParams & { noticeId?: string };
+  StarterRules: SiteParams;
 
   // Induction
   Induction: SiteParams;

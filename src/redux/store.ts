@@ -4,8 +4,9 @@ import { PERSIST, persistReducer, persistStore } from 'redux-persist';
 import type { KeyValueStorage } from '../device';
 import { authSlice } from './authSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { siteLinkSlice } from './siteLinkSlice';
 
-const rootReducer = combineSlices(authSlice, preferencesSlice);
+const rootReducer = combineSlices(authSlice, preferencesSlice, siteLinkSlice);
 
 export const useStoreSelector =
   useSelector.withTypes<ReturnType<typeof rootReducer>>();

@@ -54,6 +54,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/attendance/{attendanceId}/sms": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Ask a worker by SMS to sign off
+         * @description A message that the provider rejects is returned with the status `failed` and uses no quota.
+         */
+        post: operations["send_reminder"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/attendance/{attendanceId}/void": {
         parameters: {
             query?: never;
@@ -165,6 +185,57 @@ export interface paths {
         };
         /** Check that the database accepts a write transaction and that the data directory is writable */
         get: operations["check_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/history": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the attendance that overlaps a range of dates, at one or all of the caller's managed sites */
+        get: operations["list_history"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/history/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download every attendance record that matches a History filter */
+        get: operations["export_register"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/history/summary": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Total the filtered attendance by day, person and company */
+        get: operations["summarize_history"];
         put?: never;
         post?: never;
         delete?: never;
@@ -311,6 +382,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/me/timesheet": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download the caller's own attendance at every site */
+        get: operations["export_timesheet"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/media": {
         parameters: {
             query?: never;
@@ -377,6 +465,23 @@ export interface paths {
         options?: never;
         /** Answer the app's connectivity check */
         head: operations["check_reachability"];
+        patch?: never;
+        trace?: never;
+    };
+    "/s/{code}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the web page that opens the app at a site code */
+        get: operations["get_site_link_page"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
         patch?: never;
         trace?: never;
     };
@@ -459,6 +564,28 @@ export interface paths {
         };
         /** List everyone who is on the site now */
         get: operations["get_board"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{siteId}/board/socket": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Open a WebSocket that reports changes to the board
+         * @description Send the access token as the first text message. The server sends `changed` at once and after
+         *     each change, and otherwise `heartbeat` every 15 seconds. It closes with 4401 when the token
+         *     expires, and with 4403 when the user does not manage the site.
+         */
+        get: operations["open_board_socket"];
         put?: never;
         post?: never;
         delete?: never;
@@ -761,6 +888,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sites/{siteId}/poster": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a site's gate poster as an A4 PDF */
+        get: operations["download_gate_poster"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sites/{siteId}/reports/resend": {
         parameters: {
             query?: never;
@@ -934,6 +1078,17 @@ export interface components {
         };
         /** @enum {string} */
         AttendanceStatus: "on_site" | "signed_off" | "auto_closed";
+        AttendanceTotals: {
+            /** Format: int32 */
+            attendanceCount: number;
+            /** Format: int32 */
+            autoClosedCount: number;
+            /**
+             * Format: int64
+             * @description The sum over the signed-off records that began within the range.
+             */
+            durationMs: number;
+        };
         /** @description The mutable fields of a record, before or after an event. */
         AttendanceValues: {
             arrivedAt: components["schemas"]["UtcInstant"];
@@ -976,11 +1131,17 @@ export interface components {
             company: string;
             /** @description `arrivedAt` on the server's clock. Time on site counts from here. */
             effectiveArrivedAt: components["schemas"]["UtcInstant"];
+            expiredCards: components["schemas"]["ExpiredCards"];
             fullName: string;
+            /** @description The arrival came from a device whose clock was wrong by more than 5 minutes. */
+            hasClockWarning: boolean;
             /** @description The member's current state, which changes when a pending upload completes. */
             inductionState: components["schemas"]["InductionState"];
+            lastReminderAt: components["schemas"]["UtcInstant"] | null;
+            lastSmsStatus: components["schemas"]["SmsRequestStatus"] | null;
             mobile: string | null;
             reason: string;
+            reminderQuota: components["schemas"]["ReminderQuota"];
             trade: string;
             userId: components["schemas"]["Id"] | null;
         };
@@ -1008,6 +1169,10 @@ export interface components {
         ChangeSiteCodeRequest: {
             /** @description The code to replace, so that a replay changes nothing. */
             currentCode: string;
+        };
+        CompanyTotals: {
+            company: string;
+            totals: components["schemas"]["AttendanceTotals"];
         };
         /** @description An omitted field keeps its value, so a correction never undoes a concurrent change to another. */
         CorrectAttendanceRequest: {
@@ -1046,6 +1211,11 @@ export interface components {
         };
         CreateSiteRequest: components["schemas"]["SiteDetails"] & {
             id: components["schemas"]["Id"];
+            templateSiteId?: components["schemas"]["Id"] | null;
+        };
+        DayTotals: {
+            date: components["schemas"]["CalendarDate"];
+            totals: components["schemas"]["AttendanceTotals"];
         };
         /**
          * @description Why an attempt failed. The mail server's own reply is not stored, as it may quote the address.
@@ -1106,7 +1276,7 @@ export interface components {
          * @description The cause of an error response.
          * @enum {string}
          */
-        ErrorCode: "required" | "too_long" | "too_many" | "invalid_value" | "malformed_request" | "body_too_large" | "request_timeout" | "unauthenticated" | "forbidden" | "not_found" | "id_conflict" | "edit_conflict" | "rate_limited" | "internal" | "invalid_mobile" | "invalid_email" | "code_incorrect" | "code_expired" | "contact_in_use" | "verification_required" | "sms_unavailable" | "sms_country_not_allowed" | "sms_budget_exhausted" | "sms_failed" | "email_failed" | "site_code_not_found" | "site_closed" | "site_has_records" | "member_blocked" | "member_conflict" | "induction_required" | "file_empty" | "file_too_large" | "file_type_unsupported" | "file_damaged" | "file_password_protected" | "image_too_large" | "upload_quota_exceeded" | "card_expired" | "licence_missing" | "document_not_opened" | "signature_empty" | "departure_before_arrival" | "departure_too_late" | "time_in_future" | "not_on_site" | "already_on_site" | "attendance_voided" | "reminder_too_soon" | "reminder_limit_reached" | "export_too_large";
+        ErrorCode: "required" | "too_long" | "too_many" | "invalid_value" | "malformed_request" | "body_too_large" | "request_timeout" | "unauthenticated" | "forbidden" | "not_found" | "id_conflict" | "edit_conflict" | "rate_limited" | "internal" | "invalid_mobile" | "invalid_email" | "code_incorrect" | "code_expired" | "contact_in_use" | "verification_required" | "sms_unavailable" | "sms_country_not_allowed" | "sms_budget_exhausted" | "sms_failed" | "email_failed" | "site_code_not_found" | "site_closed" | "site_has_records" | "member_blocked" | "member_conflict" | "induction_required" | "file_empty" | "file_too_large" | "file_type_unsupported" | "file_damaged" | "file_password_protected" | "image_too_large" | "upload_quota_exceeded" | "card_expired" | "licence_missing" | "document_not_opened" | "signature_empty" | "departure_before_arrival" | "departure_too_late" | "time_in_future" | "not_on_site" | "already_on_site" | "attendance_voided" | "reminder_too_soon" | "reminder_limit_reached" | "reminder_to_visitor" | "export_too_large";
         ErrorResponse: {
             code: components["schemas"]["ErrorCode"];
             /** @description The request field that caused the error. */
@@ -1124,6 +1294,33 @@ export interface components {
             versionId: components["schemas"]["Id"];
             /** Format: int32 */
             versionNumber: number;
+        };
+        /** @description Which of a member's newest cards are past their expiry date. */
+        ExpiredCards: {
+            hasSafetyCard: boolean;
+            /** Format: int32 */
+            licenceCount: number;
+        };
+        HistoryItem: components["schemas"]["Attendance"] & {
+            /** @description In the site's time zone. */
+            arrivalDate: components["schemas"]["CalendarDate"];
+            /** @description The record overlaps the range, and its hours count in an earlier one. */
+            beganBeforeRange: boolean;
+        };
+        HistoryPage: {
+            /** @description Ordered by local arrival date, then by arrival time, newest first. */
+            items: components["schemas"]["HistoryItem"][];
+            nextCursor: string | null;
+        };
+        /** @description Totals of the records that match a filter. A voided record counts in none of them. */
+        HistorySummary: {
+            /** @description The longest total duration comes first. */
+            companies: components["schemas"]["CompanyTotals"][];
+            /** @description Each arrival date that has a record, newest first. */
+            days: components["schemas"]["DayTotals"][];
+            /** @description The longest total duration comes first. */
+            people: components["schemas"]["PersonTotals"][];
+            totals: components["schemas"]["AttendanceTotals"];
         };
         /**
          * Format: uuid
@@ -1273,6 +1470,12 @@ export interface components {
             nextCursor: components["schemas"]["Id"] | null;
             open: components["schemas"]["Attendance"] | null;
         };
+        PersonTotals: {
+            company: string;
+            fullName: string;
+            totals: components["schemas"]["AttendanceTotals"];
+            userId: components["schemas"]["Id"] | null;
+        };
         RecordDocumentViewRequest: {
             /** @description The device's clock when the document had rendered. */
             openedAt: components["schemas"]["UtcInstant"];
@@ -1282,6 +1485,12 @@ export interface components {
         };
         RefreshTokenRequest: {
             refreshToken: string;
+        };
+        /** @description The sign-off requests that one attendance record has left, shared by all managers. */
+        ReminderQuota: {
+            nextAllowedAt: components["schemas"]["UtcInstant"] | null;
+            /** Format: int32 */
+            remainingCount: number;
         };
         ReorderNoticesRequest: {
             /** @description Every notice of the site, in the new order. */
@@ -1382,6 +1591,9 @@ export interface components {
             /** @description An e-mail address, or a mobile number in E.164 form. */
             contact: string;
         };
+        SendReminderRequest: {
+            id: components["schemas"]["Id"];
+        };
         SetRoleRequest: {
             role: components["schemas"]["Role"];
         };
@@ -1450,11 +1662,24 @@ export interface components {
             code: string;
             /** Format: int32 */
             editVersion: number;
+            /** @description Whether the site has safety records, which forbid its deletion. */
+            hasRecords: boolean;
             /** @description Null after the account that owned the address was deleted. */
             reportEmail: string | null;
         };
         /** @enum {string} */
         SiteStatus: "active" | "archived";
+        SmsRequest: {
+            attendanceId: components["schemas"]["Id"];
+            createdAt: components["schemas"]["UtcInstant"];
+            id: components["schemas"]["Id"];
+            sentBy: components["schemas"]["Id"];
+            status: components["schemas"]["SmsRequestStatus"];
+            /** @description Null once the recipient's account has been deleted. */
+            toMobile: string | null;
+        };
+        /** @enum {string} */
+        SmsRequestStatus: "queued" | "sent" | "failed";
         SubmitCardRequest: {
             card: components["schemas"]["CardSubmission"];
             id: components["schemas"]["Id"];
@@ -1729,6 +1954,40 @@ export interface operations {
             };
         };
     };
+    send_reminder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                attendanceId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SendReminderRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SmsRequest"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     void_attendance: {
         parameters: {
             query?: never;
@@ -1929,6 +2188,135 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_history: {
+        parameters: {
+            query: {
+                /** @description Omitted for every site that the caller manages. */
+                siteId?: components["schemas"]["Id"];
+                /** @description The first date, in each site's own time zone. */
+                startDate: components["schemas"]["CalendarDate"];
+                /** @description The last date, inclusive. */
+                endDate: components["schemas"]["CalendarDate"];
+                userId?: components["schemas"]["Id"];
+                /** @description The full name of a visitor, who has no user id. */
+                visitorName?: string;
+                company?: string;
+                status?: "on_site" | "signed_off" | "auto_closed" | "corrected" | "voided";
+                /** @description Words that must each occur in the name, company, trade or reason, ignoring case and accents. */
+                search?: string;
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HistoryPage"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    export_register: {
+        parameters: {
+            query: {
+                /** @description Omitted for every site that the caller manages. */
+                siteId?: components["schemas"]["Id"];
+                /** @description The first date, in each site's own time zone. */
+                startDate: components["schemas"]["CalendarDate"];
+                /** @description The last date, inclusive. */
+                endDate: components["schemas"]["CalendarDate"];
+                userId?: components["schemas"]["Id"];
+                /** @description The full name of a visitor, who has no user id. */
+                visitorName?: string;
+                company?: string;
+                status?: "on_site" | "signed_off" | "auto_closed" | "corrected" | "voided";
+                /** @description Words that must each occur in the name, company, trade or reason, ignoring case and accents. */
+                search?: string;
+                format: "csv" | "xlsx" | "pdf";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "*/*": components["schemas"]["BinaryBody"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    summarize_history: {
+        parameters: {
+            query: {
+                /** @description Omitted for every site that the caller manages. */
+                siteId?: components["schemas"]["Id"];
+                /** @description The first date, in each site's own time zone. */
+                startDate: components["schemas"]["CalendarDate"];
+                /** @description The last date, inclusive. */
+                endDate: components["schemas"]["CalendarDate"];
+                userId?: components["schemas"]["Id"];
+                /** @description The full name of a visitor, who has no user id. */
+                visitorName?: string;
+                company?: string;
+                status?: "on_site" | "signed_off" | "auto_closed" | "corrected" | "voided";
+                /** @description Words that must each occur in the name, company, trade or reason, ignoring case and accents. */
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HistorySummary"];
+                };
             };
             /** @description The request was refused or failed */
             default: {
@@ -2239,6 +2627,40 @@ export interface operations {
             };
         };
     };
+    export_timesheet: {
+        parameters: {
+            query: {
+                /** @description The first date, in each site's own time zone. */
+                startDate: components["schemas"]["CalendarDate"];
+                /** @description The last date, inclusive. */
+                endDate: components["schemas"]["CalendarDate"];
+                format: "csv" | "xlsx" | "pdf";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "*/*": components["schemas"]["BinaryBody"];
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     upload_media: {
         parameters: {
             query?: {
@@ -2397,6 +2819,36 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+        };
+    };
+    get_site_link_page: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                code: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/html": string;
+                };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
             };
         };
     };
@@ -2604,6 +3056,34 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Board"];
                 };
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    open_board_socket: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            101: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description The request was refused or failed */
             default: {
@@ -3303,6 +3783,36 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description The request was refused or failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    download_gate_poster: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                siteId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": components["schemas"]["BinaryBody"];
+                };
             };
             /** @description The request was refused or failed */
             default: {

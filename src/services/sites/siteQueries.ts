@@ -11,9 +11,11 @@ export function buildSitesQuery(api: ApiClient) {
   });
 }
 
+export const ALL_SITES_KEY = ['site'] as const;
+
 /** Every query about one site starts with this key, so that they can be invalidated together. */
 export function getSiteKey(siteId: string) {
-  return ['site', siteId] as const;
+  return [...ALL_SITES_KEY, siteId] as const;
 }
 
 export function buildRevisionQuery(api: ApiClient, siteId: string) {

@@ -34,6 +34,14 @@ export const common = {
     confirm: 'Discard changes',
     cancel: 'Keep editing',
   },
+  reorder: {
+    handle: 'Reorder: {{label}}',
+    title: 'Move item {{position}} of {{itemCount}}',
+    top: 'Move to the top',
+    up: 'Move up',
+    down: 'Move down',
+    bottom: 'Move to the bottom',
+  },
   missingSite: {
     loadFailed: 'Can’t load this site',
     title: 'This site is no longer on your list',

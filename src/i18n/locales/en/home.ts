@@ -1,4 +1,37 @@
 export const home = {
   greeting: 'Hi, {{name}}',
   settings: 'Settings',
+  loadFailed: 'Can’t load your sites',
+  empty: {
+    title: 'No sites yet.\nEnter a site code to start.',
+    message: 'You’ll find it on the poster at the gate.',
+  },
+  plans: 'Plans',
+  workerSites: 'Your sites',
+  managedSites: 'Sites you manage',
+  archivedSites: 'Archived sites',
+  siteCount_one: '{{count}} site',
+  siteCount_other: '{{count}} sites',
+  headcount: {
+    total: '{{count}} on site',
+    unknown: '– on site',
+    partialScope: 'At {{loadedCount}} of your {{count}} sites',
+    scope_one: 'At the site you manage',
+    scope_other: 'Across your {{count}} sites',
+    history: 'History',
+  },
+  pendingCode: {
+    waiting: 'Site code {{code}} is waiting for signal',
+    refused: 'Site code {{code}}: {{reason}}',
+  },
+  alerts: {
+    overdue: '{{count}} over 12 h',
+    failedReports_one: '{{count}} report failed',
+    failedReports_other: '{{count}} reports failed',
+    expiredCards_one: '{{count}} card expired',
+    expiredCards_other: '{{count}} cards expired',
+    expiringCards_one: '{{count}} card expiring',
+    expiringCards_other: '{{count}} cards expiring',
+    missingReportAddress: 'No report address',
+  },
 } as const;

@@ -11,5 +11,7 @@ export { reports } from './reports';
 export { sync } from './sync';
 export { register } from './register';
 export { rollCalls } from './rollCalls';
+export { notices } from './notices';
+export { sites } from './sites';
 export { time } from './time';
 export { viewer } from './viewer';

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Avatar, ListRow } from '../../components';
+import { useStackNavigation } from '../../navigation/routes';
+import type { Site } from '../../services/sites/siteQueries';
+
+interface SiteRowProps {
+  site: Site;
+  subtitle?: string;
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SiteRow({
+  site,
+  subtitle = site.addressText,
+  ...rowProps
+}: SiteRowProps) {
+  const navigation = useStackNavigation();
+  return (
+    <ListRow
+      title={site.name}
+      subtitle={subtitle}
+      leading={<Avatar name={site.name} shape="square" />}
+      onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })}
+      {...rowProps}
+    />
+  );
+}

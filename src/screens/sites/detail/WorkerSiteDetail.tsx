@@ -1,0 +1,78 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  IconButton,
+  ListCard,
+  Screen,
+  ScreenHeader,
+} from '../../../components';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useOpenAttendance } from '../../../services/attendance/attendanceHooks';
+import type { Site } from '../../../services/sites/siteQueries';
+import { OnSiteCard } from '../../attendance/OnSiteCard';
+import { UnsentSignInBanner } from '../../attendance/UnsentSignInBanner';
+import { InductionUploadBanner } from '../../induction/InductionUploadBanner';
+import { MyInductionRow } from '../../induction/MyInductionRow';
+import { SiteUpdatesPrompt } from '../../induction/SiteUpdatesPrompt';
+import { NoticesRow } from '../../notices/NoticesRow';
+import { useRefreshSites } from '../useRefreshSites';
+import { useSignOffSheet } from '../useSignOffSheet';
+import { HideSiteSheet } from './HideSiteSheet';
+import { ManagerContacts } from './ManagerContacts';
+import { OffSiteCard } from './OffSiteCard';
+import { useSiteAction } from './useSiteAction';
+
+export function WorkerSiteDetail({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const refreshSite = useRefreshSites(site.id);
+  const openAttendance = useOpenAttendance();
+  const optionsSheet = useDisclosure();
+  const { signOffSheet, openSignOffSheet } = useSignOffSheet();
+  const action = useSiteAction(site, openSignOffSheet);
+
+  const header = (
+    <ScreenHeader
+      title={site.name}
+      subtitle={site.addressText}
+      action={
+        <IconButton
+          icon={Ellipsis}
+          accessibilityLabel={t('sites.detail.options')}
+          onPress={optionsSheet.open}
+        />
+      }
+    />
+  );
+  return (
+    <Screen
+      header={header}
+      footer={action && <Button {...action} />}
+      onRefresh={refreshSite}
+    >
+      {openAttendance?.siteId === site.id ? (
+        <OnSiteCard attendance={openAttendance} />
+      ) : (
+        <OffSiteCard site={site} />
+      )}
+      <UnsentSignInBanner siteId={site.id} />
+      <InductionUploadBanner site={site} />
+      {!site.membership.isBlocked && (
+        <>
+          <SiteUpdatesPrompt site={site} />
+          <ListCard>
+            <NoticesRow site={site} />
+            {site.membership.inductionId && <MyInductionRow site={site} />}
+          </ListCard>
+          <ManagerContacts managers={site.managers} />
+        </>
+      )}
+      {signOffSheet}
+      <HideSiteSheet
+        site={site}
+        isOpen={optionsSheet.isOpen}
+        onClose={optionsSheet.close}
+      />
+    </Screen>
+  );
+}

@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../themes';
 import { useRefreshControl } from '../layout/useRefreshControl';
@@ -9,6 +13,7 @@ interface VirtualListProps<Item> extends Omit<
   FlashListProps<Item>,
   'onRefresh'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   onRefresh?(): Promise<unknown>;
 }
 

@@ -1,6 +1,7 @@
 import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { useProfileQuery } from '../services/profile/profileHooks';
+import { documentScreens } from './groups/documentScreens';
 import { inductionScreens } from './groups/inductionScreens';
 import { viewerScreens } from './groups/viewerScreens';
 import { attendanceScreens } from './groups/attendanceScreens';
@@ -27,6 +28,7 @@ export function UserNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {inductionScreens}
+          {documentScreens}
           {viewerScreens}
           {attendanceScreens}
           {registerScreens}

@@ -4,6 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { DocumentCategory } from '../services/documents/documentKinds';
 
 export type TabParams = {
   Home: undefined;
@@ -66,7 +67,8 @@ export type StackParams = {
   // Documents
   Plans: SiteParams;
   SafetyDocuments: SiteParams;
-  DocumentManager: SiteParams;
+  DocumentManager: SiteParams & { category?: DocumentCategory };
+  DocumentEditor: SiteParams & { documentId: string };
 
   // The viewer shows the current version unless it is given `versionId`.
   DocumentViewer: SiteParams & { documentId: string; versionId?: string };

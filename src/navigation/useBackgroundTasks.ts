@@ -1,4 +1,7 @@
+import { useShowToast } from '../components';
 import { useSignOffReminder } from '../services/attendance/useSignOffReminder';
+import { useUploadRunner } from '../services/documents/uploads/useUploadRunner';
+import { useDocumentSync } from '../services/documents/useDocumentSync';
 import { useSitesQuery } from '../services/sites/siteHooks';
 import { useOpenSiteLink } from './deepLinks';
 
@@ -7,4 +10,6 @@ export function useBackgroundTasks(): void {
   useSignOffReminder();
   useSitesQuery();
   useOpenSiteLink();
+  useDocumentSync();
+  useUploadRunner(useShowToast());
 }

@@ -30,6 +30,10 @@ export function getDocumentsDirectory({ directories }: UserServices): string {
   return `${directories.cache}/documents`;
 }
 
+export function sumFileSizes(files: DocumentFile[]): number {
+  return files.reduce((total, file) => total + file.sizeBytes, 0);
+}
+
 /** Downloads `file` unless it is already on the phone, and resolves to its path. */
 export async function saveDocumentFile(
   services: UserServices,

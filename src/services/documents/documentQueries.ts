@@ -7,7 +7,6 @@ import { sortByTitle } from './documentTitles';
 /** A document, with the fields of its current version. */
 export type SiteDocument = Schemas['Document'];
 export type DocumentVersion = Schemas['DocumentVersion'];
-export type DocumentCategory = Schemas['DocumentCategory'];
 
 /** The documents that the user may read, in natural order of their titles. */
 export function buildDocumentsQuery(api: ApiClient, siteId: string) {

@@ -1,7 +1,11 @@
 import { i18n } from '../../i18n';
+import { matchesSearch } from '../../utils/text';
 import type { Schemas } from '../api/types';
 
 const SORT_KEY_DIGIT_COUNT = 16;
+/** A sheet number such as `A-101`, `S2.01` or `2417-WD-100a`, then a separator and the name. */
+const SHEET_TITLE_PATTERN =
+  /^((?:\d{2,6}-)?[a-z]{1,3}[-.]?\d{1,4}(?:[-.]\d{1,3})?[a-z]?)(?:[\s:][\s:–—-]*(.*))?$/i;
 
 /** Sorts in natural order: `A-2` comes before `A-10`, and `A2` beside `A-2`. */
 export function sortByTitle<Item extends { title: string }>(
@@ -32,4 +36,47 @@ export function formatVersionName({
   return revisionLabel === null
     ? i18n.t('documents.versionNumber', { version })
     : i18n.t('documents.revision', { label: revisionLabel });
+}
+
+/** Splits `A-101 Ground floor plan` into `A-101` and `Ground floor plan`. */
+export function splitTitle(title: string): {
+  sheetNumber: string | null;
+  name: string;
+} {
+  const [, sheetNumber, name = ''] = SHEET_TITLE_PATTERN.exec(title) ?? [];
+  return sheetNumber
+    ? { sheetNumber, name }
+    : { sheetNumber: null, name: title };
+}
+
+/** `a101` finds `A-101`, because a sheet number is typed without its punctuation. */
+export function filterByTitle<Item extends { title: string }>(
+  items: Item[],
+  searchText: string,
+): Item[] {
+  if (searchText.trim() === '') {
+    return items;
+  }
+  return items.filter(({ title }) =>
+    matchesSearch(searchText, title, title.replace(/[-.]/g, '')),
+  );
+}
+
+/** Finds the only item with the same title or, failing that, with the same sheet number. */
+export function findByTitle<Item extends { title: string }>(
+  items: Item[],
+  title: string,
+): Item | undefined {
+  for (const buildKey of [buildSortKey, buildSheetNumberKey]) {
+    const key = buildKey(title);
+    const matches = items.filter(item => buildKey(item.title) === key);
+    if (key !== '' && matches.length === 1) {
+      return matches[0];
+    }
+  }
+  return undefined;
+}
+
+function buildSheetNumberKey(title: string): string {
+  return buildSortKey(splitTitle(title).sheetNumber ?? '');
 }

@@ -16,6 +16,7 @@ export * from './graphics/BarChart';
 export * from './graphics/CraneIllustration';
 export * from './graphics/Icon';
 export * from './graphics/TallyMark';
+export * from './graphics/ZoomableImage';
 export * from './inputs/CheckboxRow';
 export * from './inputs/Chip';
 export * from './inputs/CodeInput';

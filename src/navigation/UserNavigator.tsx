@@ -8,6 +8,7 @@ import { attendanceScreens } from './groups/attendanceScreens';
 import { registerScreens } from './groups/registerScreens';
 import { rollCallScreens } from './groups/rollCallScreens';
 import { siteScreens } from './groups/siteScreens';
+import { reportScreens } from './groups/reportScreens';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -29,6 +30,7 @@ export function UserNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {inductionScreens}
           {documentScreens}
+          {reportScreens}
           {viewerScreens}
           {attendanceScreens}
           {registerScreens}

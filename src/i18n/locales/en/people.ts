@@ -6,7 +6,7 @@ export const people = {
   expiredCount_other: '{{count}} cards expired',
   expiringCount_one: '{{count}} card expiring',
   expiringCount_other: '{{count}} cards expiring',
-  search: 'Search name, company or trade',
+  search: 'Search name or company',
   loadFailed: 'Can’t load people',
   ownName: '{{name}} (you)',
   owner: 'Owner',
@@ -24,7 +24,6 @@ export const people = {
     managers: 'Managers',
     blocked: 'Blocked',
   },
-  emptyFilter: { title: 'Nobody here', action: 'Show everyone' },
   invite: {
     title: 'It’s just you so far',
     message:

@@ -36,7 +36,7 @@ export const reports = {
     render_failed: 'the PDF for {{address}} couldn’t be made',
   },
   list: {
-    search: 'Search name, company or trade',
+    search: 'Search name or company',
     loadFailed: 'Can’t load reports',
     showOlder: 'Show older',
     nextTry: 'Next try at {{time}}',

@@ -1,0 +1,64 @@
+import MailX from 'lucide-react-native/icons/mail-x';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  Column,
+  InlineError,
+  Row,
+  useShowToast,
+} from '../../components';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useStackNavigation } from '../../navigation/routes';
+import { describeError } from '../../services/api/describeError';
+import { useResendReports } from '../../services/reports/reportHooks';
+
+interface FailedReportsBannerProps {
+  siteId: string;
+  /** Without it, Resend applies to every failed report of the site. */
+  inductionId?: string;
+  count: number;
+  message: string;
+}
+
+export function FailedReportsBanner({
+  siteId,
+  inductionId,
+  count,
+  message,
+}: FailedReportsBannerProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showToast = useShowToast();
+  const resend = useResendReports(siteId, inductionId);
+  const isCompact = useIsCompactLayout();
+  const Buttons = isCompact ? Column : Row;
+  return (
+    <Banner tone="danger" icon={MailX} message={message}>
+      <Column gap="sm">
+        <Buttons gap="sm">
+          <Button
+            variant="secondary"
+            size="medium"
+            fillsRow={!isCompact}
+            label={t('reports.changeAddress')}
+            onPress={() => navigation.navigate('ReportAddress', { siteId })}
+          />
+          <Button
+            variant="secondary"
+            size="medium"
+            fillsRow={!isCompact}
+            label={t('reports.resend', { count })}
+            isLoading={resend.isPending}
+            onPress={() =>
+              resend.mutate(undefined, {
+                onSuccess: () => showToast(t('reports.requeued', { count })),
+              })
+            }
+          />
+        </Buttons>
+        <InlineError message={describeError(resend.error)} />
+      </Column>
+    </Banner>
+  );
+}

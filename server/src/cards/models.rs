@@ -43,9 +43,10 @@ impl SavedCardRow {
         CardTypeKey::new(self.licence_type.as_deref())
     }
 
-    /// Whether `submitted_card` is of the same type, with another number or expiry date.
+    /// Whether `submitted_card` is an earlier card of this type, with another number or expiry date.
     pub fn is_renewal_of(&self, submitted_card: &SubmittedCardRow) -> bool {
         self.type_key() == submitted_card.type_key()
+            && self.updated_at >= submitted_card.submitted_at
             && (self.number != submitted_card.number
                 || self.expiry_date != submitted_card.expiry_date)
     }

@@ -87,6 +87,24 @@ pub fn insert_saved_card(
         .execute(connection)
 }
 
+/// Copies the number and expiry date of `source` to the saved card that owns `photo_media_id`,
+/// unless that card was saved later.
+pub fn update_saved_card_details(
+    connection: &mut SqliteConnection,
+    photo_media_id: Id,
+    source: &SubmittedCardRow,
+) -> QueryResult<usize> {
+    diesel::update(saved_cards::table)
+        .filter(saved_cards::photo_media_id.eq(photo_media_id))
+        .filter(saved_cards::updated_at.le(source.submitted_at))
+        .set((
+            saved_cards::number.eq(&source.number),
+            saved_cards::expiry_date.eq(source.expiry_date),
+            saved_cards::updated_at.eq(source.submitted_at),
+        ))
+        .execute(connection)
+}
+
 /// Returns the id of the deleted card's photo.
 pub fn delete_saved_card(
     connection: &mut SqliteConnection,

@@ -8,7 +8,7 @@ use crate::db::Id;
 use crate::error::{ApiError, ApiResult};
 use crate::media::photos::{fill_from_saved_card, reserve_evidence};
 use crate::media::storage::MediaStorage;
-use crate::memberships::guards::require_member;
+use crate::memberships::late_events::check_event_timing;
 use crate::memberships::models::MembershipRow;
 use crate::memberships::queries::find_membership;
 use crate::sites::queries::get_site;
@@ -47,10 +47,7 @@ pub async fn submit_card(
             }
             let site = get_site(connection, site_id)?;
             let submitted_at = clock.to_server_time(request.submitted_at);
-            require_member(connection, site.id, membership.user_id)?;
-            if site.is_archived() {
-                return Err(ApiError::SiteClosed);
-            }
+            check_event_timing(&site, &membership, submitted_at, clock.received_at)?;
             membership.induction_id.ok_or(ApiError::InductionRequired)?;
             let context = SubmissionContext {
                 membership: &membership,
@@ -82,10 +79,6 @@ pub fn append_card(
         context.membership,
         context.received_at,
     )?;
-    if let Some(source_id) = submission.source_media_id {
-        let source_field = format!("{field}.sourceMediaId");
-        fill_from_saved_card(connection, &source_field, source_id, photo)?;
-    }
     let card = SubmittedCardRow {
         id: card_id,
         membership_id: context.membership.id,
@@ -97,6 +90,11 @@ pub fn append_card(
         submitted_at: context.submitted_at,
     };
     queries::insert_submitted_card(connection, &card)?;
+    if let Some(source_id) = submission.source_media_id {
+        let source_field = format!("{field}.sourceMediaId");
+        fill_from_saved_card(connection, &source_field, source_id, photo)?;
+        queries::update_saved_card_details(connection, source_id, &card)?;
+    }
     Ok(())
 }
 

@@ -12,6 +12,7 @@ use crate::clock::DeviceClock;
 use crate::db::Id;
 use crate::error::{ApiError, ApiResult};
 use crate::memberships::guards::require_member;
+use crate::memberships::late_events::check_event_timing;
 use crate::memberships::queries::find_membership;
 use crate::revisions::models::RevisionNotice;
 use crate::revisions::queries::get_revision;
@@ -86,10 +87,8 @@ pub async fn create_acknowledgement(
             let membership =
                 find_membership(connection, site_id, user_id)?.ok_or(ApiError::Forbidden)?;
             let site = get_site(connection, site_id)?;
-            require_member(connection, site.id, membership.user_id)?;
-            if site.is_archived() {
-                return Err(ApiError::SiteClosed);
-            }
+            let acknowledged_at = clock.to_server_time(request.acknowledged_at);
+            check_event_timing(&site, &membership, acknowledged_at, clock.received_at)?;
             let induction_id = membership.induction_id.ok_or(ApiError::InductionRequired)?;
             let documents = get_shown_revision(connection, &membership, request.revision_number)?
                 .safety_documents;

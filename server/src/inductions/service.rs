@@ -10,7 +10,7 @@ use crate::clock::DeviceClock;
 use crate::db::{Id, JsonColumn};
 use crate::error::{ApiError, ApiResult};
 use crate::media::photos::reserve_evidence;
-use crate::memberships::guards::require_member;
+use crate::memberships::late_events::check_event_timing;
 use crate::memberships::models::{InductionState, MembershipRow};
 use crate::memberships::queries::{find_membership, update_membership};
 use crate::revisions::models::RevisionContent;
@@ -85,10 +85,8 @@ fn build_induction(
     clock: DeviceClock,
 ) -> ApiResult<InductionRow> {
     let site = get_site(connection, membership.site_id)?;
-    require_member(connection, site.id, membership.user_id)?;
-    if site.is_archived() {
-        return Err(ApiError::SiteClosed);
-    }
+    let completed_at = clock.to_server_time(request.completed_at);
+    let timing = check_event_timing(&site, membership, completed_at, clock.received_at)?;
     let revision = get_shown_revision(connection, membership, request.revision_number)?;
     validate_induction(request, &revision, &site.load_time_zone()?)?;
     let user = get_user(connection, membership.user_id)?;
@@ -107,7 +105,7 @@ fn build_induction(
         completed_at: request.completed_at,
         received_at: clock.received_at,
         clock_offset_ms: clock.offset_ms(),
-        is_received_late: false,
+        is_received_late: timing.is_late(),
         signature_strokes: JsonColumn(request.signature.strokes.clone()),
     })
 }

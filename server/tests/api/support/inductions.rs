@@ -20,6 +20,10 @@ pub fn build_signature(point_count: usize) -> Value {
     json!({ "mediaId": Id::generate_random(), "strokes": [points] })
 }
 
+pub fn get_photo_id(card: &Value) -> Id {
+    card["photoMediaId"].as_str().unwrap().parse().unwrap()
+}
+
 /// The ids that an induction request reserves for uploads: card photos, then the signature.
 pub fn list_upload_ids(request: &Value) -> Vec<Id> {
     std::iter::once(&request["safetyCard"])
@@ -95,5 +99,23 @@ impl TestUser {
         self.submit_induction(&request).await.expect_success();
         self.upload_induction_files(&request).await;
         request
+    }
+
+    /// Sends `card` to `site` after the induction.
+    pub async fn submit_card(&self, site: &TestSite, card: Value) -> TestResponse {
+        let now = self.state.clock.now();
+        let request =
+            json!({ "id": Id::generate(), "card": card, "submittedAt": now, "sentAt": now });
+        self.post(&format!("/sites/{}/cards", site.id), &request)
+            .await
+    }
+
+    pub async fn list_saved_cards(&self) -> Vec<Value> {
+        serde_json::from_value(self.get("/me/cards").await.expect_success()).unwrap()
+    }
+
+    pub async fn delete_saved_card(&self, card: &Value) -> TestResponse {
+        let card_id = card["id"].as_str().unwrap();
+        self.delete(&format!("/me/cards/{card_id}")).await
     }
 }

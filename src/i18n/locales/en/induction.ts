@@ -3,8 +3,17 @@ export const induction = {
   loadFailed: 'Can’t load this induction',
   offline: 'No signal. Keep going, we’ll send it later.',
   finishLater: 'Finish later',
-  siteClosedMessage:
-    'This site no longer takes inductions. Ask the site manager.',
+  unavailable: {
+    archived: {
+      title: 'Site closed',
+      message: 'This site no longer takes inductions.',
+    },
+    blocked: {
+      title: 'No access to this site',
+      message:
+        'The site manager has removed your access. Talk to them before you start work.',
+    },
+  },
   rules: {
     title: 'Site rules and notices',
     acknowledge: 'I have read these',
@@ -58,7 +67,7 @@ export const induction = {
     signature: 'Signature',
     unfinished: 'Not finished',
     submit: 'Submit',
-    submitted: 'Induction submitted',
+    accepted: 'Induction submitted',
     queued: 'Induction saved. We’ll send it later.',
   },
   upload: {

@@ -44,6 +44,7 @@ export function SectionTitle({
 const styles = StyleSheet.create({
   section: {
     minHeight: sizes.touchTarget,
+    alignContent: 'center',
     marginTop: -spacing.xs,
     marginBottom: -spacing.sm,
     columnGap: spacing.md,

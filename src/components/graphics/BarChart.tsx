@@ -15,10 +15,16 @@ export interface Bar {
   isHighlighted: boolean;
 }
 
+interface BarChartProps {
+  bars: Bar[];
+  /** The smallest value that may fill the chart's height. */
+  minFullScaleValue?: number;
+}
+
 /** A chart of up to about twelve bars. */
-export function BarChart({ bars }: { bars: Bar[] }) {
+export function BarChart({ bars, minFullScaleValue = 1 }: BarChartProps) {
   const styles = useStyles();
-  const maxValue = Math.max(...bars.map(bar => bar.value)) || 1;
+  const maxValue = Math.max(minFullScaleValue, ...bars.map(bar => bar.value));
   return (
     <View style={styles.chart}>
       {bars.map(bar => (

@@ -1,5 +1,32 @@
 import { expect, type Page } from '@playwright/test';
+import { completeInduction } from '../../dev/actions/inductions';
+import { createSite, type CreatedSite } from '../../dev/actions/sites';
+import { test as base } from './fixtures';
 import { getButton } from './phone';
+
+/** Every test has `site`, Lot 4 Build, which `manager` owns and at which `worker` is inducted. */
+export const test = base.extend<{ site: CreatedSite }>({
+  site: [
+    async ({ manager, worker, clock }, use) => {
+      const site = await createSite(manager);
+      await completeInduction(worker, site, { now: clock.now() });
+      await use(site);
+    },
+    { auto: true },
+  ],
+});
+
+export async function openBoard(page: Page) {
+  await getButton(page, /Lot 4 Build/).click();
+  await getButton(page, 'Open board').click();
+}
+
+/** The query cache is saved at most once a second, and a restart restores only what was saved. */
+export async function waitUntilSiteIsSaved(page: Page) {
+  await page.waitForFunction(() =>
+    JSON.stringify(localStorage).includes('18 Quarry Road'),
+  );
+}
 
 export async function swipeToSignIn(page: Page) {
   const control = getButton(page, 'Confirm sign-in');

@@ -167,6 +167,7 @@ export const attendance = {
     noteHint: 'Kept with your name and the old values. The worker can see it.',
     noteRequired: 'Say why, so that the record explains itself.',
     reasonRequired: 'Enter the reason for the visit.',
+    checkTimes: 'Not saved. Check the times above.',
     unchanged: 'Change a time or the reason first.',
     save: 'Save correction',
     done: 'Record corrected',

@@ -28,7 +28,10 @@ function CorrectionForm({ attendance }: { attendance: Attendance }) {
     useCorrectionForm(attendance);
   const { errors } = form.formState;
   // A time field cannot take the focus, so its error may be scrolled out of view.
-  const footerError = errors.root ?? errors.arrivedAt ?? errors.departedAt;
+  const footerError =
+    errors.arrivedAt || errors.departedAt
+      ? t('attendance.correction.checkTimes')
+      : errors.root?.message;
   return (
     <Screen
       header={
@@ -40,7 +43,7 @@ function CorrectionForm({ attendance }: { attendance: Attendance }) {
       }
       footer={
         <>
-          <InlineError message={footerError?.message} />
+          <InlineError message={footerError} />
           <Button
             label={t('attendance.correction.save')}
             isLoading={isSaving}

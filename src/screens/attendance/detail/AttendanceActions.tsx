@@ -21,10 +21,6 @@ export function AttendanceActions({
   const navigation = useStackNavigation();
   const isOnline = useIsOnline();
   const isOwn = attendance.userId === useSession().userId;
-  if (attendance.isVoided) {
-    return null;
-  }
-
   const openCorrection = () =>
     navigation.navigate('AttendanceCorrection', {
       attendanceId: attendance.id,

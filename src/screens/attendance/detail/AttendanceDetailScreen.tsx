@@ -37,6 +37,10 @@ export function AttendanceDetailScreen({
     ? ownRecord
     : (detail?.attendance ?? ownRecord);
   const canManage = detail?.canManage ?? false;
+  const hasActions =
+    attendance &&
+    !attendance.isVoided &&
+    (canManage || attendance.departedAt === null);
   const signOffSheet = useDisclosure();
 
   const skeleton = (
@@ -56,7 +60,7 @@ export function AttendanceDetailScreen({
         />
       }
       footer={
-        attendance && (
+        hasActions && (
           <AttendanceActions
             attendance={attendance}
             canManage={canManage}

@@ -31,11 +31,12 @@ export function AttendanceSummaryCard({
   mobile,
 }: AttendanceSummaryCardProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const { fullName, company, trade, userId } = attendance;
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={fullName} tone="info" />
+        {!isCompact && <Avatar name={fullName} tone="info" />}
         <Column fills>
           <Typography variant="bodyStrong">{fullName}</Typography>
           <Typography variant="secondary" color="textSecondary">
@@ -94,12 +95,13 @@ function AttendanceTimes({ attendance }: { attendance: Attendance }) {
 
 function Figure({ label, value }: { label: string; value: string | null }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   return (
     <Column accessible style={styles.figure}>
       <Typography variant="caption" color="textSecondary">
         {label}
       </Typography>
-      <Typography variant={useIsCompactLayout() ? 'button' : 'heading'}>
+      <Typography variant={isCompact ? 'button' : 'heading'}>
         {value ?? t('attendance.noValue')}
       </Typography>
     </Column>

@@ -42,6 +42,7 @@ export function MyDaysScreen() {
         query={week.query}
         errorTitle={t('attendance.myDays.loadFailed')}
         skeleton={skeleton}
+        showsDataAge={week.query.dataUpdatedAt > 0}
       >
         {summary =>
           week.hasRecords ? (

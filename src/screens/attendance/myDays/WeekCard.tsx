@@ -18,6 +18,8 @@ import {
 } from '../../../utils/time';
 import type { WeekState } from './useWeekSummary';
 
+const WORKING_DAY_MS = 8 * HOUR_MS;
+
 export function WeekCard({ week }: { week: WeekState }) {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
@@ -60,7 +62,7 @@ export function WeekCard({ week }: { week: WeekState }) {
           onPress={week.showNextWeek}
         />
       </Row>
-      <BarChart bars={bars} />
+      <BarChart bars={bars} minFullScaleValue={WORKING_DAY_MS} />
       {notSignedOffCount > 0 && (
         <Typography variant="caption" color="textSecondary">
           {t('attendance.myDays.notSignedOff', { count: notSignedOffCount })}

@@ -12,6 +12,7 @@ import {
   ScreenHeader,
   Typography,
 } from '../../../components';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useNow } from '../../../hooks/useNow';
 import { useRevisionQuery } from '../../../services/sites/siteHooks';
 import type { Site } from '../../../services/sites/siteQueries';
@@ -49,6 +50,7 @@ export function SignInForm({
 function ArrivalTimeCard({ timeZone }: { timeZone: string }) {
   const { t } = useTranslation();
   const now = useNow();
+  const isCompact = useIsCompactLayout();
   return (
     <Card accessible>
       <Row justify="space-between" gap="sm" wraps>
@@ -56,7 +58,9 @@ function ArrivalTimeCard({ timeZone }: { timeZone: string }) {
           <Typography variant="secondary" color="textSecondary">
             {t('attendance.arrivalTime')}
           </Typography>
-          <Typography variant="display">{formatTime(now, timeZone)}</Typography>
+          <Typography variant={isCompact ? 'title' : 'display'}>
+            {formatTime(now, timeZone)}
+          </Typography>
         </Column>
         <Badge icon={Lock} label={t('attendance.signIn.automatic')} />
       </Row>

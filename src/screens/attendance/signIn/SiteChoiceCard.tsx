@@ -29,13 +29,11 @@ export function SiteChoiceCard({ site, sites, onSelect }: SiteChoiceCardProps) {
           <Avatar name={site.name} tone="success" shape="square" />
         )}
         <Column fills>
-          <Typography variant="heading" numberOfLines={3}>
-            {site.name}
-          </Typography>
+          <Typography variant="button">{site.name}</Typography>
           <Typography
             variant="secondary"
             color="textSecondary"
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {site.addressText}
           </Typography>

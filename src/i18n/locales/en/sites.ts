@@ -220,7 +220,7 @@ export const sites = {
     hint: 'For a site that was never used',
     title: 'Delete this site?',
     message:
-      'Its rules, notices, documents and code are deleted for everyone. This can’t be undone.',
+      'Its rules, notices, documents, roll calls and code are deleted for everyone. This can’t be undone.',
     done: 'Site deleted',
     unavailable: 'This site can’t be deleted',
     unavailableHint:

@@ -4,6 +4,7 @@ import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useProfile } from '../../../services/profile/profileHooks';
 import type { Site } from '../../../services/sites/siteQueries';
 import { UnsentSignInBanner } from '../../attendance/UnsentSignInBanner';
+import { PlansRow } from '../../documents/DocumentRows';
 import { InductionUploadBanner } from '../../induction/InductionUploadBanner';
 import { useSiteStatusText } from '../SiteStatus';
 import { useSignOffSheet } from '../useSignOffSheet';
@@ -31,6 +32,7 @@ export function OwnAttendanceSection({ site }: { site: Site }) {
         >
           {isCompact && button}
         </ListRow>
+        <PlansRow site={site} />
       </ListCard>
       <UnsentSignInBanner siteId={site.id} />
       <InductionUploadBanner site={site} />

@@ -12,6 +12,7 @@ import { useOpenAttendance } from '../../../services/attendance/attendanceHooks'
 import type { Site } from '../../../services/sites/siteQueries';
 import { OnSiteCard } from '../../attendance/OnSiteCard';
 import { UnsentSignInBanner } from '../../attendance/UnsentSignInBanner';
+import { PlansRow, SafetyDocumentsRow } from '../../documents/DocumentRows';
 import { InductionUploadBanner } from '../../induction/InductionUploadBanner';
 import { MyInductionRow } from '../../induction/MyInductionRow';
 import { SiteUpdatesPrompt } from '../../induction/SiteUpdatesPrompt';
@@ -61,6 +62,8 @@ export function WorkerSiteDetail({ site }: { site: Site }) {
         <>
           <SiteUpdatesPrompt site={site} />
           <ListCard>
+            <PlansRow site={site} />
+            <SafetyDocumentsRow site={site} />
             <NoticesRow site={site} />
             {site.membership.inductionId && <MyInductionRow site={site} />}
           </ListCard>

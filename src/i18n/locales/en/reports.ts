@@ -99,8 +99,8 @@ export const reports = {
   updates: {
     title: 'Added since this induction',
     notices: 'Changed rules and notices',
-    document: 'Version {{version}} opened {{time}}',
-    card: 'No. {{number}} sent {{time}}',
+    document: 'Version {{version}}\nOpened {{time}}',
+    card: 'No. {{number}}\nSent {{time}}',
   },
   photo: {
     label: 'Photo: {{title}}',

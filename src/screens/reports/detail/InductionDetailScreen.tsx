@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { Button, InlineError, Screen, ScreenHeader } from '../../../components';
+import { isRefusal } from '../../../services/api/errors';
 import type { Schemas } from '../../../services/api/types';
 import { useInductionDetailQuery } from '../../../services/reports/reportHooks';
 import type { InductionEvidence } from '../../../services/reports/reportQueries';
@@ -14,7 +15,7 @@ import { PersonHeading, PersonSkeleton } from '../../people/PersonHeading';
 import { SubmittedCardList } from '../SubmittedCardList';
 import { AcknowledgedItems } from './AcknowledgedItems';
 import { EvidenceBanners } from './EvidenceBanners';
-import { OutstandingSection } from './OutstandingSection';
+import { OutstandingBanner } from './OutstandingBanner';
 import { ReportBanner } from './ReportBanner';
 import { SignatureCard } from './SignatureCard';
 import { UpdatesSection } from './UpdatesSection';
@@ -24,7 +25,7 @@ export const InductionDetailScreen = withSite(InductionDetail);
 function InductionDetail({ site, route }: SiteScreenProps<'InductionDetail'>) {
   const { t } = useTranslation();
   const query = useInductionDetailQuery(site.id, route.params.inductionId);
-  const evidence = query.data?.evidence;
+  const evidence = isRefusal(query.error) ? undefined : query.data?.evidence;
   const isOwn = evidence?.userId === useSession().userId;
   return (
     <Screen
@@ -74,6 +75,7 @@ function DetailContent({ site, detail, isOwn }: DetailContentProps) {
         <ReportBanner site={site} inductionId={evidence.id} report={report} />
       )}
       <EvidenceBanners evidence={evidence} timeZone={timeZone} />
+      {outstanding && <OutstandingBanner outstanding={outstanding} />}
       <SubmittedCardList
         cards={evidence.cards}
         timeZone={timeZone}
@@ -81,7 +83,6 @@ function DetailContent({ site, detail, isOwn }: DetailContentProps) {
       />
       <AcknowledgedItems site={site} evidence={evidence} />
       {isComplete && <SignatureCard evidence={evidence} timeZone={timeZone} />}
-      {outstanding && <OutstandingSection outstanding={outstanding} />}
       {updates.length > 0 && (
         <UpdatesSection updates={updates} timeZone={timeZone} />
       )}

@@ -46,13 +46,22 @@ export function DraftPeopleList({
       count: peopleByTab[value].length,
     }),
   }));
-  const visiblePeople = peopleByTab[tab].filter(({ fullName, company }) =>
-    matchesSearch(query, fullName, company ?? ''),
-  );
+  // A search covers both tabs, so that someone already marked safe is not added a second time.
+  const isSearching = query.trim() !== '';
+  const visiblePeople = isSearching
+    ? people.filter(({ fullName, company }) =>
+        matchesSearch(query, fullName, company ?? ''),
+      )
+    : peopleByTab[tab];
+
+  function selectTab(newTab: Tab) {
+    setTab(newTab);
+    setQuery('');
+  }
 
   function toggleSafe(person: DraftPerson) {
     onToggleSafe(person);
-    // The last match is leaving, and an empty list would read as if nobody were left.
+    // The search has found its one person, so the field is cleared for the next.
     if (visiblePeople.length === 1) {
       setQuery('');
     }
@@ -74,7 +83,7 @@ export function DraftPeopleList({
           <SegmentedControl
             options={tabOptions}
             value={tab}
-            onChange={setTab}
+            onChange={selectTab}
           />
           {people.length >= MIN_PEOPLE_FOR_SEARCH && (
             <SearchField
@@ -86,10 +95,10 @@ export function DraftPeopleList({
         </Column>
       }
       ListEmptyComponent={
-        peopleByTab[tab].length > 0 ? (
+        isSearching ? (
           <NoMatches query={query} />
         ) : (
-          <EmptyTab tab={tab} hasPeople={people.length > 0} />
+          <EmptyTab tab={tab} people={people} />
         )
       }
       ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
@@ -97,9 +106,10 @@ export function DraftPeopleList({
   );
 }
 
-function EmptyTab({ tab, hasPeople }: { tab: Tab; hasPeople: boolean }) {
+function EmptyTab({ tab, people }: { tab: Tab; people: DraftPerson[] }) {
   const { t } = useTranslation();
-  if (hasPeople && tab === 'notSeen') {
+  const hasListedPeople = people.some(({ kind }) => kind !== 'added');
+  if (hasListedPeople && tab === 'notSeen') {
     return (
       <EmptyState
         icon={ShieldCheck}
@@ -108,7 +118,7 @@ function EmptyTab({ tab, hasPeople }: { tab: Tab; hasPeople: boolean }) {
       />
     );
   }
-  const state = hasPeople ? 'nobodySafe' : 'empty';
+  const state = tab === 'safe' ? 'nobodySafe' : 'empty';
   return (
     <EmptyState
       icon={Users}

@@ -6,6 +6,9 @@ import type { DraftPerson } from '../../services/rollCalls/rollCallDraft';
 import { describePerson } from '../../services/rollCalls/rollCallText';
 import { CallButton } from '../common/CallButton';
 
+/** A longer name takes the row's full width, with the buttons below it. */
+const MAX_INLINE_NAME_LENGTH = 28;
+
 interface DraftPersonRowProps {
   person: DraftPerson;
   onToggleSafe(): void;
@@ -13,8 +16,9 @@ interface DraftPersonRowProps {
 
 export function DraftPersonRow({ person, onToggleSafe }: DraftPersonRowProps) {
   const { t } = useTranslation();
-  const isCompact = useIsCompactLayout();
   const { fullName: name, mobile } = person;
+  const isStacked =
+    useIsCompactLayout() || name.length > MAX_INLINE_NAME_LENGTH;
   const isSafe = person.markedSafeAt !== null;
   const actions = (
     <Row gap="sm">
@@ -22,7 +26,7 @@ export function DraftPersonRow({ person, onToggleSafe }: DraftPersonRowProps) {
       <Button
         variant="secondary"
         size="medium"
-        fillsRow={isCompact}
+        fillsRow={isStacked}
         label={t(
           isSafe ? 'rollCalls.active.undo' : 'rollCalls.active.markSafe',
         )}
@@ -41,9 +45,9 @@ export function DraftPersonRow({ person, onToggleSafe }: DraftPersonRowProps) {
       title={name}
       subtitle={describePerson(person)}
       leading={isSafe && <Icon icon={Check} color="success" />}
-      action={!isCompact && actions}
+      action={!isStacked && actions}
     >
-      {isCompact && actions}
+      {isStacked && actions}
     </ListRow>
   );
 }

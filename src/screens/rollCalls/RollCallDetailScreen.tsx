@@ -22,14 +22,17 @@ import type { Site } from '../../services/sites/siteQueries';
 import { radii } from '../../themes';
 import { toCalendarDate } from '../../utils/time';
 import { QueryContent } from '../common/QueryContent';
-import { withSite, type SiteScreenProps } from '../common/withSite';
+import {
+  withManagedSite,
+  type ManagedSiteScreenProps,
+} from '../sites/withManagedSite';
 import { RollCallResult } from './RollCallResult';
 import { UnsentRollCallBanner } from './UnsentRollCallBanner';
 
-export const RollCallDetailScreen = withSite(function RollCallDetail({
+export const RollCallDetailScreen = withManagedSite(function RollCallDetail({
   site,
   route,
-}: SiteScreenProps<'RollCallDetail'>) {
+}: ManagedSiteScreenProps<'RollCallDetail'>) {
   const { t } = useTranslation();
   const { rollCallId } = route.params;
   const unsentRollCall = useUnsentRollCalls(site.id).find(

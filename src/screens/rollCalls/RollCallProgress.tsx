@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Banner, ProgressBar, StatusCard, Typography } from '../../components';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useNow } from '../../hooks/useNow';
 import {
   groupByResult,
@@ -20,6 +21,7 @@ export function RollCallProgress({
 }) {
   const { t } = useTranslation();
   const now = useNow();
+  const isCompact = useIsCompactLayout();
   const { notSeen, safe } = groupByResult(draft.people);
   return (
     <>
@@ -33,8 +35,16 @@ export function RollCallProgress({
         />
       )}
       <StatusCard>
-        <Typography aria-live="polite" variant="display" color="textInverse">
-          {describeResult(notSeen.length, safe.length)}
+        <Typography
+          aria-live="polite"
+          variant={isCompact ? 'title' : 'display'}
+          color="textInverse"
+        >
+          {describeResult({
+            notSeenCount: notSeen.length,
+            safeCount: safe.length,
+            listedAt: draft.listedAt,
+          })}
         </Typography>
         <ProgressBar
           fraction={safe.length / Math.max(draft.people.length, 1)}

@@ -71,7 +71,7 @@ function SummaryCard({
   return (
     <StatusCard>
       <Typography variant="display" color="textInverse">
-        {describeResult(summary.notSeenCount, summary.safeCount)}
+        {describeResult(summary)}
       </Typography>
       <Column gap="xs">
         <Typography variant="bodyStrong" color="textInverse">

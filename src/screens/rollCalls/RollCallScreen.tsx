@@ -1,15 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
-import { buildBoardQuery } from '../../services/register/boardQueries';
+import { useLiveBoard } from '../../services/register/boardHooks';
 import { useRollCallDraft } from '../../services/rollCalls/useRollCallDraft';
-import { useSession } from '../../services/session/SessionContext';
-import { withSite, type SiteScreenProps } from '../common/withSite';
+import {
+  withManagedSite,
+  type ManagedSiteScreenProps,
+} from '../sites/withManagedSite';
 import { ActiveRollCall } from './ActiveRollCall';
 import { RollCallStart } from './RollCallStart';
 
-export const RollCallScreen = withSite(function RollCall({
+export const RollCallScreen = withManagedSite(function RollCall({
   site,
-}: SiteScreenProps<'RollCall'>) {
-  const boardQuery = useQuery(buildBoardQuery(useSession().api, site.id));
+}: ManagedSiteScreenProps<'RollCall'>) {
+  const boardQuery = useLiveBoard(site.id).query;
   const draft = useRollCallDraft(site.id, boardQuery.data);
   return draft ? (
     <ActiveRollCall site={site} draft={draft} />

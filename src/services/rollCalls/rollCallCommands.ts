@@ -1,7 +1,12 @@
 import { toIsoString } from '../../utils/time';
 import type { CommandHandler } from '../sync/CommandHandler';
 import type { FinishedRollCall } from './rollCallDraft';
-import { buildRollCallQuery, buildRollCallsQuery } from './rollCallQueries';
+import {
+  buildRollCallQuery,
+  buildRollCallsQuery,
+  type RollCallPage,
+  type RollCallSummary,
+} from './rollCallQueries';
 
 const createRollCall: CommandHandler<{
   siteId: string;
@@ -16,10 +21,32 @@ const createRollCall: CommandHandler<{
       buildRollCallQuery(api, siteId, rollCall.id).queryKey,
       savedRollCall,
     );
-    await queryClient.invalidateQueries({
-      queryKey: buildRollCallsQuery(api, siteId).queryKey,
-    });
+    const { queryKey } = buildRollCallsQuery(api, siteId);
+    queryClient.setQueryData(
+      queryKey,
+      data =>
+        data && {
+          ...data,
+          pages: prependSummary(data.pages, savedRollCall.summary),
+        },
+    );
+    // Not awaited: offline, a refetch waits for signal and would block the queue until then.
+    queryClient.invalidateQueries({ queryKey });
   },
 };
+
+/** `pages` already has `summary` when an earlier response was lost. */
+function prependSummary(
+  pages: RollCallPage[],
+  summary: RollCallSummary,
+): RollCallPage[] {
+  return pages.map((page, index) => {
+    const otherItems = page.items.filter(({ id }) => id !== summary.id);
+    return {
+      ...page,
+      items: index === 0 ? [summary, ...otherItems] : otherItems,
+    };
+  });
+}
 
 export const rollCallCommandHandlers = { create_roll_call: createRollCall };

@@ -3,6 +3,7 @@ import type { ApiClient, Schemas } from '../api/types';
 import { getSiteKey } from '../sites/siteQueries';
 
 export type RollCall = Schemas['RollCall'];
+export type RollCallPage = Schemas['RollCallPage'];
 export type RollCallPerson = Schemas['RollCallPerson'];
 export type RollCallSummary = Schemas['RollCallSummary'];
 

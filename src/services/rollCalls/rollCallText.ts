@@ -1,18 +1,19 @@
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../utils/text';
-import type { RollCallPerson } from './rollCallQueries';
+import type { RollCallPerson, RollCallSummary } from './rollCallQueries';
 
-/** `4 not seen`, `All safe` or, for an empty list, `No names`. */
-export function describeResult(
-  notSeenCount: number,
-  safeCount: number,
-): string {
+/** `4 not seen` or `All safe`. Without a list, who is missing is unknown, so it gives `8 safe`. */
+export function describeResult({
+  notSeenCount,
+  safeCount,
+  listedAt,
+}: Pick<RollCallSummary, 'notSeenCount' | 'safeCount' | 'listedAt'>): string {
   if (notSeenCount > 0) {
     return i18n.t('rollCalls.notSeenCount', { count: notSeenCount });
   }
-  return i18n.t(
-    safeCount > 0 ? 'rollCalls.everyoneSafe' : 'rollCalls.nobodyListed',
-  );
+  return listedAt && safeCount > 0
+    ? i18n.t('rollCalls.everyoneSafe')
+    : i18n.t('rollCalls.safeCount', { count: safeCount });
 }
 
 /** `Metro Timber · visitor` */

@@ -4,7 +4,6 @@ export const rollCalls = {
   notSeenCount: '{{count}} not seen',
   safeCount: '{{count}} safe',
   everyoneSafe: 'All safe',
-  nobodyListed: 'No names',
   notSeen: 'Not seen',
   safe: 'Safe',
   visitor: 'visitor',
@@ -49,7 +48,7 @@ export const rollCalls = {
     everyoneSeenMessage: 'Ask whether anyone was on site without signing in.',
     nobodySafeTitle: 'Nobody marked safe yet',
     nobodySafeMessage: 'People move here when you mark them safe.',
-    emptyTitle: 'Nobody is on the list',
+    emptyTitle: 'No names to check',
     emptyMessage: 'Add each person who is here, or who should be.',
     abandoned:
       'This roll call was started {{age}} ago. Finish or discard it to start a new one.',

@@ -1,0 +1,170 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { buildManagedSite } from '../../dev/builders/sites';
+import { ApiError } from '../../src/services/api/errors';
+import {
+  advanceTime,
+  createLoggedInPhone,
+  renderApp,
+} from '../support/renderApp';
+import { buildBoardOf } from './buildBoardOf';
+
+let api;
+let device;
+
+beforeEach(async () => {
+  globalThis.WebSocket = jest.fn(() => ({ close: jest.fn() }));
+  ({ api, device } = await createLoggedInPhone({
+    sites: [buildManagedSite()],
+  }));
+  api.respondTo('get', '/sites/{siteId}/board', () =>
+    buildBoardOf('Ana', 'Ben'),
+  );
+  await renderApp(device);
+  await openRollCall();
+  await setOnline(false);
+  await pressButton('Start roll call');
+});
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(1000);
+}
+
+async function openRollCall() {
+  await pressButton(/Lot 4 Build/);
+  await pressButton('Roll call');
+}
+
+async function setOnline(isOnline) {
+  act(() => device.setOnline(isOnline));
+  await advanceTime(20_000);
+}
+
+async function finishWithEveryoneSafe() {
+  await pressButton('Mark safe: Ana');
+  await pressButton('Mark safe: Ben');
+  await pressButton('Finish roll call');
+}
+
+it('states the time and the age of the saved list', async () => {
+  device.setTime('2027-01-14T04:06:00Z');
+  await advanceTime(15_000);
+
+  expect(
+    screen.getByText('No signal. List as of 2:36 pm, 30 min old'),
+  ).toBeOnTheScreen();
+});
+
+it('returns the last marked person to not seen on Undo', async () => {
+  await pressButton('Mark safe: Ana');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('2 not seen')).toBeOnTheScreen();
+});
+
+it('ignores the second tap of a double tap, which lands on the next person', async () => {
+  await userEvent.press(screen.getByRole('button', { name: 'Mark safe: Ana' }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Mark safe: Ben' }));
+
+  expect(screen.getByText('1 not seen')).toBeOnTheScreen();
+});
+
+it('dials a person who has not been seen', async () => {
+  const openDialer = jest.spyOn(device.links, 'openDialer');
+
+  await pressButton('Call Ben');
+
+  expect(openDialer).toHaveBeenCalledWith('+61491570156');
+});
+
+it('counts a person who is added as not seen', async () => {
+  await pressButton('Add someone');
+  await userEvent.paste(screen.getByLabelText('Name'), 'Dana Cole');
+
+  await pressButton('Add as not seen');
+
+  expect(screen.getByText('3 not seen')).toBeOnTheScreen();
+});
+
+it('resumes after a restart', async () => {
+  await pressButton('Mark safe: Ana');
+
+  screen.unmount();
+  await renderApp(device);
+  await openRollCall();
+
+  expect(screen.getByText('1 not seen')).toBeOnTheScreen();
+});
+
+it('adds later arrivals when the connection returns', async () => {
+  api.respondTo('get', '/sites/{siteId}/board', () =>
+    buildBoardOf('Ana', 'Ben', 'Chen'),
+  );
+
+  await setOnline(true);
+
+  expect(screen.getByText('3 not seen')).toBeOnTheScreen();
+});
+
+it('warns about a roll call that has been open for over two hours', async () => {
+  device.setTime('2027-01-14T06:41:00Z');
+  await advanceTime(15_000);
+
+  expect(
+    screen.getByText(/^This roll call was started 3 h ago/),
+  ).toBeOnTheScreen();
+});
+
+it('asks for confirmation before finishing with anyone not seen', async () => {
+  await pressButton('Mark safe: Ana');
+
+  await pressButton('Finish roll call');
+
+  expect(screen.getByText('1 person hasn’t been seen')).toBeOnTheScreen();
+});
+
+it('lists a roll call finished offline as waiting to send', async () => {
+  await finishWithEveryoneSafe();
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+});
+
+it('sends the times of the roll call with the later time of sending', async () => {
+  await finishWithEveryoneSafe();
+  device.setTime('2027-01-14T09:00:00Z');
+
+  await setOnline(true);
+
+  expect(
+    api.listRequests('post', '/sites/{siteId}/roll-calls').at(-1).body,
+  ).toMatchObject({
+    listedAt: '2027-01-14T03:36:00Z',
+    finishedAt: '2027-01-14T03:41:00.000Z',
+    sentAt: '2027-01-14T09:00:00.000Z',
+  });
+});
+
+it('shows the reason for a refusal', async () => {
+  api.respondTo('post', '/sites/{siteId}/roll-calls', () => {
+    throw new ApiError(409, { code: 'site_closed', message: '' });
+  });
+
+  await finishWithEveryoneSafe();
+
+  expect(screen.getByText('Not sent. Site closed')).toBeOnTheScreen();
+});
+
+it('sends nothing for a discarded roll call', async () => {
+  await pressButton('Discard roll call');
+
+  await pressButton('Discard');
+
+  expect(
+    screen.getByRole('button', { name: 'Start roll call' }),
+  ).toBeOnTheScreen();
+  expect(api.listRequests('post', '/sites/{siteId}/roll-calls')).toEqual([]);
+});

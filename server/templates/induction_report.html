@@ -35,7 +35,7 @@
 
         {%- for card in report.cards %}
         <h2 style="{{ heading_style }}">{{ card.title }}</h2>
-        <p style="{{ secondary_style }}">No. {{ card.number }} · {% if card.is_expired %}<strong style="color:#8A4B00">{{ card.expiry }}</strong>{% else %}{{ card.expiry }}{% endif %}</p>
+        <p style="{{ secondary_style }}">No. {{ card.number }} · {% if card.expired_on.is_some() %}<strong style="color:#8A4B00">{{ card.expiry }}</strong>{% else %}{{ card.expiry }}{% endif %}</p>
         {%- if has_inline_photos %}
         <img src="cid:{{ card.photo_media_id }}" width="340" alt="Photo: {{ card.title }}" style="display:block;max-width:100%;margin-top:8px;border-radius:8px">
         {%- endif %}

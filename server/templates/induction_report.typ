@@ -30,7 +30,7 @@
   text(size: 11pt, weight: "bold", card.title)
   linebreak()
   secondary[No. #card.number · ]
-  if card.isExpired { text(weight: "semibold", fill: colors.warning, card.expiry) } else { secondary(card.expiry) }
+  if card.expiredOn != none { text(weight: "semibold", fill: colors.warning, card.expiry) } else { secondary(card.expiry) }
 }
 
 #let card-photo(card) = block(radius: 4pt, clip: true, uncropped-image(card.photoMediaId, 90mm))
@@ -43,7 +43,7 @@
   ..cards.map(card-photo),
 ))
 
-#text(size: 20pt, weight: "bold", data.fullName) \
+#block(inset: (top: 4pt), below: 11pt, text(size: 20pt, weight: "bold", data.fullName))
 #data.trade · #data.company \
 #secondary[Completed #data.completedAt]
 

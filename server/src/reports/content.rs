@@ -49,8 +49,8 @@ pub struct CardContent {
     pub title: String,
     pub number: String,
     pub expiry: String,
-    /// On the day of the induction, so that the report reads the same whenever it is generated.
-    pub is_expired: bool,
+    /// Set if the card had expired by the induction, so the report reads the same at any later date.
+    pub expired_on: Option<String>,
     pub photo_media_id: Id,
 }
 
@@ -121,6 +121,7 @@ impl CardContent {
     fn new(card: &SubmittedCard, completed_at: UtcInstant, time_zone: &TimeZone) -> Self {
         let is_expired =
             get_expiry_status(card.expiry_date, completed_at, time_zone) == ExpiryStatus::Expired;
+        let expiry_date = card.expiry_date.map(|date| format_date(date.0));
         Self {
             title: card
                 .licence_type
@@ -128,12 +129,12 @@ impl CardContent {
                 .unwrap_or("Safety card")
                 .to_owned(),
             number: card.number.clone(),
-            expiry: match card.expiry_date {
+            expiry: match &expiry_date {
                 None => "Doesn’t expire".to_owned(),
-                Some(date) if is_expired => format!("Expired {}", format_date(date.0)),
-                Some(date) => format!("Expires {}", format_date(date.0)),
+                Some(date) if is_expired => format!("Expired {date}"),
+                Some(date) => format!("Expires {date}"),
             },
-            is_expired,
+            expired_on: expiry_date.filter(|_| is_expired),
             photo_media_id: card.photo_media_id,
         }
     }
@@ -144,11 +145,12 @@ fn list_warnings(
     cards: &[CardContent],
     time_zone: &TimeZone,
 ) -> Vec<String> {
-    let mut warnings: Vec<String> = cards
-        .iter()
-        .filter(|card| card.is_expired)
-        .map(|card| format!("{}: {}.", card.title, card.expiry))
-        .collect();
+    let mut warnings = Vec::new();
+    for card in cards {
+        if let Some(date) = &card.expired_on {
+            warnings.push(format!("{} expired on {date}.", card.title));
+        }
+    }
     let received_at = format_date_time(&evidence.received_at.to_zoned(time_zone));
     if evidence.has_clock_warning {
         warnings.push(format!(

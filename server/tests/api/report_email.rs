@@ -45,7 +45,7 @@ async fn text_part_states_the_whole_induction_in_site_time() {
     Site: Lot 4 Build, 18 Quarry Road, Kellyville
     Completed: Thursday 14 January 2027, 7:00 am
 
-    Warning: Forklift: Expired 2 January 2027.
+    Warning: Forklift expired on 2 January 2027.
 
     CARDS AND LICENCES
     - Safety card: No. 0048 2217. Doesn’t expire.

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use diesel::prelude::*;
 use tallygate_dev::smtp::SmtpBehavior;
 use tallygate_server::db::schema::sites;
@@ -264,4 +266,31 @@ async fn one_address_has_at_most_four_concurrent_attempts() {
     let tasks = app.start_reports_after(1).await;
 
     assert_eq!(tasks.len(), 4);
+}
+
+#[actix_web::test]
+async fn send_to_a_stalled_mail_server_ends_as_timed_out() {
+    let app = TestApp::spawn().await;
+    let recipient = "office@example.com".to_owned();
+    let message = app
+        .state
+        .mailer
+        .start_message()
+        .to(recipient.parse().unwrap())
+        .body(String::new())
+        .unwrap();
+    app.smtp
+        .set_behavior(SmtpBehavior::Stall { recipient })
+        .await;
+
+    let result = app
+        .state
+        .mailer
+        .send_message(message, Duration::from_millis(50))
+        .await;
+
+    assert!(matches!(
+        result.map_err(DeliveryError::from),
+        Err(DeliveryError::TimedOut)
+    ));
 }

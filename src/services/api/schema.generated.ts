@@ -1217,10 +1217,6 @@ export interface components {
             date: components["schemas"]["CalendarDate"];
             totals: components["schemas"]["AttendanceTotals"];
         };
-        DayTotals: {
-            date: components["schemas"]["CalendarDate"];
-            totals: components["schemas"]["AttendanceTotals"];
-        };
         /**
          * @description Why an attempt failed. The mail server's own reply is not stored, as it may quote the address.
          * @enum {string}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { useStackNavigation } from '../../navigation/routes';
 import { useOpenAttendance } from '../../services/attendance/attendanceHooks';
-import { canReadPlans } from '../../services/sites/siteGroups';
+import { canReadPlans } from '../../services/documents/documentKinds';
 import { useSite } from '../../services/sites/siteHooks';
 import { OnSiteCard } from '../attendance/OnSiteCard';
 import { useSignOffSheet } from '../sites/useSignOffSheet';

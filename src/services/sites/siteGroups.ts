@@ -7,11 +7,6 @@ export function isManagedSite(site: Site): site is ManagedSite {
   return site.settings !== null;
 }
 
-export function canReadPlans(site: Site): boolean {
-  const { inductionState, isBlocked } = site.membership;
-  return isManagedSite(site) || (inductionState === 'inducted' && !isBlocked);
-}
-
 /** Splits the user's sites into the sections of Home. */
 export function groupSites(sites: Site[]) {
   const activeSites = sites.filter(site => site.status === 'active');

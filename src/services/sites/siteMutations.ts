@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import type { ApiClient, Schemas } from '../api/types';
 import { useSession } from '../session/SessionContext';
 import { cacheSite } from './siteCache';
+import { listSiteChanges, toSiteValues } from './siteForm';
+import { isManagedSite } from './siteGroups';
 import type { Site } from './siteQueries';
 
 export function useCreateSite() {
-  return useSiteMutation((api, body: Schemas['CreateSiteRequest']) =>
-    api.post('/sites', { body }),
-  );
+  return useSiteMutation(createSite);
 }
 
 export function useUpdateSite(siteId: string) {
@@ -45,6 +45,23 @@ export function useHideSite(siteId: string) {
   const { api } = useSession();
   return useMutation({
     mutationFn: () => api.post('/sites/{siteId}/hide', { path: { siteId } }),
+  });
+}
+
+async function createSite(
+  api: ApiClient,
+  body: Schemas['CreateSiteRequest'],
+): Promise<Site> {
+  const site = await api.post('/sites', { body });
+  // After a lost response the server replays the first attempt, which may have been edited since.
+  const isOutdated =
+    isManagedSite(site) && listSiteChanges(toSiteValues(site), body).length > 0;
+  if (!isOutdated) {
+    return site;
+  }
+  return api.put('/sites/{siteId}', {
+    path: { siteId: site.id },
+    body: { ...body, editVersion: site.settings.editVersion },
   });
 }
 

@@ -43,7 +43,8 @@ interface DraggableRowProps {
 }
 
 export function DraggableRow(props: DraggableRowProps) {
-  const { label, rowHeights, isDisabled, onMeasure, onPressHandle } = props;
+  const { label, rowHeights, drag, isDisabled, onMeasure, onPressHandle } =
+    props;
   const { t } = useTranslation();
   const styles = useStyles();
   const gesture = useDragGesture(props);
@@ -60,7 +61,8 @@ export function DraggableRow(props: DraggableRowProps) {
             <Touchable
               aria-label={t('common.reorder.handle', { label })}
               disabled={isDisabled}
-              onPress={onPressHandle}
+              // The release that ends a drag is not a tap.
+              onPress={() => drag.get() === null && onPressHandle()}
               style={styles.handle}
             >
               <Icon icon={GripVertical} size={22} color="textSecondary" />

@@ -8,7 +8,7 @@ import {
 } from '../../../components';
 import { useStackNavigation } from '../../../navigation/routes';
 import type { ManagedSite } from '../../../services/sites/siteGroups';
-import { DocumentManagerRow } from '../../documents/DocumentRows';
+import { DocumentManagerRow, PlansRow } from '../../documents/DocumentRows';
 import { NoticesRow } from '../../notices/NoticesRow';
 import { PeopleRow } from '../../people/PeopleRow';
 import { HeadcountCard } from '../../register/HeadcountCard';
@@ -52,6 +52,7 @@ export function ManagerSiteDetail({ site }: { site: ManagedSite }) {
       )}
       <ListCard>
         <InductionReportsRow site={site} />
+        <PlansRow site={site} />
         <DocumentManagerRow site={site} />
         <NoticesRow site={site} />
         <PeopleRow site={site} />

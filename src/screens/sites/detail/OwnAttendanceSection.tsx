@@ -4,7 +4,6 @@ import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useProfile } from '../../../services/profile/profileHooks';
 import type { Site } from '../../../services/sites/siteQueries';
 import { UnsentSignInBanner } from '../../attendance/UnsentSignInBanner';
-import { PlansRow } from '../../documents/DocumentRows';
 import { InductionUploadBanner } from '../../induction/InductionUploadBanner';
 import { useSiteStatusText } from '../SiteStatus';
 import { useSignOffSheet } from '../useSignOffSheet';
@@ -32,7 +31,6 @@ export function OwnAttendanceSection({ site }: { site: Site }) {
         >
           {isCompact && button}
         </ListRow>
-        <PlansRow site={site} />
       </ListCard>
       <UnsentSignInBanner siteId={site.id} />
       <InductionUploadBanner site={site} />

@@ -15,6 +15,8 @@ const PHOTO_JPEG_QUALITY: u8 = 80;
 const DOCUMENT_JPEG_QUALITY: u8 = 92;
 /// How far from the start or the end of a PDF its markers may be.
 const PDF_MARKER_RANGE_BYTES: usize = 1024;
+const JPEG_START_OF_SCAN: u8 = 0xDA;
+const JPEG_END_OF_IMAGE: &[u8] = &[0xFF, 0xD9];
 
 #[derive(Clone, Copy, PartialEq, Serialize, Deserialize)]
 pub enum UploadPurpose {
@@ -117,6 +119,10 @@ fn normalize_image(
 }
 
 fn decode_upright_image(bytes: &[u8], format: ImageFormat) -> Result<DynamicImage, FileRefusal> {
+    // The decoder fills the missing part of a truncated JPEG with grey, and reports no error.
+    if format == ImageFormat::Jpeg && !has_jpeg_end_marker(bytes) {
+        return Err(FileRefusal::Damaged);
+    }
     let mut decoder = ImageReader::with_format(Cursor::new(bytes), format).into_decoder()?;
     let (width, height) = decoder.dimensions();
     if u64::from(width) * u64::from(height) > MAX_IMAGE_PIXELS {
@@ -126,6 +132,21 @@ fn decode_upright_image(bytes: &[u8], format: ImageFormat) -> Result<DynamicImag
     let mut image = DynamicImage::from_decoder(decoder)?;
     image.apply_orientation(orientation);
     Ok(image)
+}
+
+/// Searches only after the header segments, where an embedded preview has an end marker of its own.
+fn has_jpeg_end_marker(jpeg: &[u8]) -> bool {
+    let mut remaining = &jpeg[2..];
+    while let [0xFF, marker, length_high, length_low, ..] = *remaining {
+        let skipped_bytes = match marker {
+            JPEG_START_OF_SCAN => break,
+            // Any number of fill bytes may precede a marker.
+            0xFF => 1,
+            _ => 2 + usize::from(u16::from_be_bytes([length_high, length_low])),
+        };
+        remaining = remaining.get(skipped_bytes..).unwrap_or_default();
+    }
+    contains_marker(remaining, JPEG_END_OF_IMAGE)
 }
 
 impl From<ImageError> for FileRefusal {

@@ -17,6 +17,13 @@ pub fn build_jpeg() -> Vec<u8> {
     build_image(64, 40, ImageFormat::Jpeg)
 }
 
+/// Inserts `payload` as the segment in which a JPEG carries its EXIF data.
+pub fn insert_app1_segment(jpeg: &[u8], payload: &[u8]) -> Vec<u8> {
+    let (start_marker, segments) = jpeg.split_at(2);
+    let length = (payload.len() as u16 + 2).to_be_bytes();
+    [start_marker, &[0xFF, 0xE1], &length, payload, segments].concat()
+}
+
 /// A valid PDF of one empty A4 page.
 pub fn build_pdf() -> Vec<u8> {
     let objects = [

@@ -67,7 +67,11 @@ export const documents = {
     clearConfirm: 'Clear saved copies',
     cleared: 'Saved copies cleared',
   },
-  manager: { title: 'Manage documents', loadFailed: 'Can’t load documents' },
+  manager: {
+    title: 'Manage documents',
+    openLibrary: 'View as workers do',
+    loadFailed: 'Can’t load documents',
+  },
   upload: {
     pick: 'Upload files',
     title_one: 'Upload {{count}} file',
@@ -83,6 +87,7 @@ export const documents = {
     failed: 'Not uploaded',
     done: 'Uploaded {{title}}',
     interrupted: 'This needs signal. The file is kept on this phone.',
+    superseded: 'You’ve since uploaded a later version of this document.',
     retry: 'Retry',
     retryFile: 'Retry {{name}}',
     cancel: 'Cancel the upload of {{name}}',

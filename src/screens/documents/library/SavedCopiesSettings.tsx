@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Column,
-  ConfirmSheet,
   LinkButton,
   ListCard,
   ListRow,
@@ -11,12 +10,12 @@ import {
   useShowToast,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { describeError } from '../../../services/api/describeError';
 import type { SiteDocument } from '../../../services/documents/documentQueries';
 import { useDocumentStorage } from '../../../services/documents/useDocumentStorage';
 import { useSiteDownload } from '../../../services/documents/useSiteDownload';
 import { spacing } from '../../../themes';
 import { formatFileSize, joinDetails } from '../../../utils/text';
+import { ConfirmMutationSheet } from '../../sites/ConfirmMutationSheet';
 
 export function SavedCopiesSettings({
   siteId,
@@ -30,11 +29,6 @@ export function SavedCopiesSettings({
   const confirmation = useDisclosure();
   const { isSynced, setIsSynced } = useSiteDownload(siteId, documents);
   const { fileCount, sizeBytes, clearStorage } = useDocumentStorage(siteId);
-
-  function handleCleared() {
-    confirmation.close();
-    showToast(t('documents.storage.cleared'));
-  }
 
   return (
     <Column gap="md" style={styles.section}>
@@ -63,18 +57,15 @@ export function SavedCopiesSettings({
           }
         />
       </ListCard>
-      <ConfirmSheet
-        isOpen={confirmation.isOpen}
+      <ConfirmMutationSheet
+        disclosure={confirmation}
         isDestructive
         title={t('documents.storage.clearTitle')}
         message={t('documents.storage.clearMessage')}
         confirmLabel={t('documents.storage.clearConfirm')}
-        isLoading={clearStorage.isPending}
-        error={describeError(clearStorage.error)}
-        onConfirm={() =>
-          clearStorage.mutate(undefined, { onSuccess: handleCleared })
-        }
-        onClose={confirmation.close}
+        mutation={clearStorage}
+        variables={undefined}
+        onDone={() => showToast(t('documents.storage.cleared'))}
       />
     </Column>
   );

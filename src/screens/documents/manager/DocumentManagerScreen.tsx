@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import {
   Badge,
   CardList,
   Column,
+  IconButton,
   ListRow,
   NoMatches,
   Row,
@@ -19,7 +21,10 @@ import type { SiteDocument } from '../../../services/documents/documentQueries';
 import { useSiteUploads } from '../../../services/documents/uploads/uploadHooks';
 import { spacing } from '../../../themes';
 import { QueryContent } from '../../common/QueryContent';
-import { withSite, type SiteScreenProps } from '../../common/withSite';
+import {
+  withManagedSite,
+  type ManagedSiteScreenProps,
+} from '../../sites/withManagedSite';
 import { CategoryTabs } from '../CategoryTabs';
 import { DocumentThumbnail } from '../DocumentThumbnail';
 import { EmptyCategory } from '../EmptyCategory';
@@ -28,13 +33,13 @@ import { describeVersion } from './describeVersion';
 import { UploadFilesButton } from './UploadFilesButton';
 import { UploadList } from './UploadList';
 
-export const DocumentManagerScreen = withSite(DocumentManager);
+export const DocumentManagerScreen = withManagedSite(DocumentManager);
 
 function DocumentManager({
   site,
   route,
   navigation,
-}: SiteScreenProps<'DocumentManager'>) {
+}: ManagedSiteScreenProps<'DocumentManager'>) {
   const { t } = useTranslation();
   const query = useDocumentsQuery(site.id);
   const uploads = useSiteUploads(site.id);
@@ -44,6 +49,28 @@ function DocumentManager({
     route.params.category,
   );
   const listRef = useRef<FlashListRef<SiteDocument>>(null);
+
+  const libraryRoute =
+    filter.category === 'safety' ? 'SafetyDocuments' : 'Plans';
+  const header = (
+    <ScreenHeader
+      title={t('documents.manager.title')}
+      subtitle={site.name}
+      action={
+        <IconButton
+          icon={LayoutGrid}
+          accessibilityLabel={t('documents.manager.openLibrary')}
+          onPress={() =>
+            navigation.navigate(
+              libraryRoute,
+              { siteId: site.id },
+              { pop: true },
+            )
+          }
+        />
+      }
+    />
+  );
 
   const listHeader = (
     <Column gap="md" style={styles.listHeader}>
@@ -73,16 +100,7 @@ function DocumentManager({
   );
 
   return (
-    <Screen
-      isScrollable={false}
-      header={
-        <ScreenHeader
-          title={t('documents.manager.title')}
-          subtitle={site.name}
-        />
-      }
-      footer={footer}
-    >
+    <Screen isScrollable={false} header={header} footer={footer}>
       <QueryContent
         query={query}
         errorTitle={t('documents.manager.loadFailed')}

@@ -79,6 +79,23 @@ export function retryUpload(
   ]);
 }
 
+/** Retrying a failed version after `sentUpload` would make the older file current again. */
+export function rejectSupersededUploads(
+  services: UserServices,
+  sentUpload: DocumentUpload,
+): void {
+  const failure = {
+    message: i18n.t('documents.upload.superseded'),
+    isRetryable: false,
+  };
+  services.durableStore
+    .get(uploadsKey)
+    .filter(({ documentId }) => documentId === sentUpload.documentId)
+    // Version ids are time-ordered.
+    .filter(({ versionId }) => versionId < sentUpload.versionId)
+    .forEach(upload => setUploadFailure(services, upload, failure));
+}
+
 /** Removing the upload that is in progress aborts it. */
 export async function removeUpload(
   { device, durableStore }: UserServices,

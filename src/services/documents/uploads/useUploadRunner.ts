@@ -11,6 +11,7 @@ import { storeDocument } from '../documentCache';
 import type { SiteDocument } from '../documentQueries';
 import { setUploadProgress } from './uploadProgress';
 import {
+  rejectSupersededUploads,
   removeUpload,
   retryUpload,
   setUploadFailure,
@@ -72,6 +73,7 @@ async function sendUpload(
     },
   );
   storeDocument(services, await attachUpload(services.api, upload));
+  rejectSupersededUploads(services, upload);
   await removeUpload(services, upload);
 }
 

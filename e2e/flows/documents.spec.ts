@@ -22,6 +22,13 @@ import {
   setAirplaneMode,
 } from '../support/phone';
 
+/** The query cache is written at most once a second, so the restart waits for that write. */
+async function restartApp(page) {
+  await page.waitForTimeout(1500);
+  await page.reload();
+  await expect(getButton(page, 'Settings')).toBeVisible();
+}
+
 async function createSiteWithPlan(manager) {
   const site = await createSite(manager);
   const plan = await createDocument(manager, site.id, {

@@ -41,6 +41,7 @@ it('moves to the tab that has the matches of a search', async () => {
 });
 
 it('says offline when the list was last checked', async () => {
+  jest.setSystemTime(Date.parse('2027-01-14T03:41:00Z'));
   const { device } = await renderPlans();
   await pressControl('Save all');
 

@@ -16,7 +16,7 @@ export const documents = {
   pageCount_other: '{{count}} pages',
   emptyForWorker: 'They’ll show here as soon as the site manager adds them.',
   emptyForManager:
-    'Upload PDF, JPEG or PNG files of up to 25 MB. You can choose several at once.',
+    'Upload PDF, JPEG or PNG files of up to 25\u00a0MB. You can choose several at once.',
   groups: {
     plans: { title: 'Plans & specs', loadFailed: 'Can’t load plans' },
     safety: {
@@ -44,7 +44,7 @@ export const documents = {
     all_one: 'Saved',
     all_other: 'All {{count}} saved',
     some: '{{savedCount}} of {{count}} saved',
-    remaining: '{{size}} to go',
+    remaining: '{{size}} left',
     checkedAt: 'Checked {{time}}',
     offline: 'No signal. {{status}}. Last checked {{time}}.',
     checkFailed:
@@ -85,7 +85,7 @@ export const documents = {
     waiting: 'Waiting',
     uploading: 'Uploading',
     failed: 'Not uploaded',
-    done: 'Uploaded {{title}}',
+    done: 'Upload finished',
     interrupted: 'This needs signal. The file is kept on this phone.',
     superseded: 'You’ve since uploaded a later version of this document.',
     retry: 'Retry',

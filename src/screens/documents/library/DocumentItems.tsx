@@ -21,6 +21,9 @@ import { createThemedStyles, radii, spacing } from '../../../themes';
 import { joinDetails } from '../../../utils/text';
 import { DocumentThumbnail } from '../DocumentThumbnail';
 
+/** A longer revision label beside a row's text would leave no room for the title. */
+const MAX_INLINE_LABEL_LENGTH = 3;
+
 interface DocumentItemProps {
   document: SiteDocument;
   /** Whether the user has yet to open the current version. */
@@ -67,16 +70,21 @@ export function DocumentListRow({
   onPress,
 }: DocumentItemProps) {
   const { heading, detail } = useItemText(document);
+  const badge = <VersionBadge document={document} isNew={isNew} />;
+  const isBadgeInline =
+    (document.revisionLabel ?? '').length <= MAX_INLINE_LABEL_LENGTH;
   return (
     <ListRow
       leading={<DocumentThumbnail document={document} size="row" />}
       title={heading}
       subtitle={detail}
-      badge={<VersionBadge document={document} isNew={isNew} />}
+      badge={isBadgeInline && badge}
       trailing={!isSaved && <NotSavedIcon />}
       hasChevron={false}
       onPress={onPress}
-    />
+    >
+      {!isBadgeInline && <Row>{badge}</Row>}
+    </ListRow>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   CardList,
@@ -114,7 +114,9 @@ export function DocumentLibrary({
       )}
       keyboardDismissMode="on-drag"
       onRefresh={onRefresh}
-      ListHeaderComponent={hasDocuments ? header : null}
+      ListHeaderComponent={
+        hasDocuments ? header : <View style={styles.emptyHeader} />
+      }
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         hasDocuments && !filter.isSearching ? (
@@ -127,4 +129,5 @@ export function DocumentLibrary({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
+  emptyHeader: { height: 96 },
 });

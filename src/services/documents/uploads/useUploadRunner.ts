@@ -34,9 +34,11 @@ export function useUploadRunner(showToast: (message: string) => void): void {
     }
     const controller = new AbortController();
     sendUpload(session, nextUpload, controller.signal)
-      .then(() =>
-        showToast(i18n.t('documents.upload.done', { title: nextUpload.title })),
-      )
+      .then(() => {
+        if (session.durableStore.get(uploadsKey).length === 0) {
+          showToast(i18n.t('documents.upload.done'));
+        }
+      })
       .catch((error: Error) => {
         if (!controller.signal.aborted) {
           setUploadFailure(session, nextUpload, describeFailure(error));

@@ -80,6 +80,16 @@ it('stops a pan at the corner of the page', () => {
   expect(viewport.getPage(0).rect).toMatchObject(matchPoint({ x: 0, y: 0 }));
 });
 
+it('pans the bottom of a zoomed sheet clear of the floating controls', () => {
+  const viewport = createViewport();
+  viewport.zoomBy(8, SCREEN_CENTER);
+
+  viewport.panBy({ x: 0, y: -99_999 });
+
+  const { y, height } = viewport.getPage(0).rect;
+  expect(y + height).toBeCloseTo(SCREEN_SIZE.height - 180);
+});
+
 it('keeps the same detail in the centre through a rotation', () => {
   const viewport = createViewport();
   viewport.zoomBy(8, { x: 120, y: 280 });

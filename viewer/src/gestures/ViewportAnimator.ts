@@ -6,7 +6,9 @@ const DOUBLE_TAP_ZOOM_FACTOR = 3;
 /** From this many CSS pixels per page unit, small print is legible and a double tap zooms out. */
 const LEGIBLE_SCALE = 1;
 
-const MOMENTUM_DURATION_MS = 1000;
+/** A flick of one pixel per millisecond lasts this long, and others in proportion. */
+const MOMENTUM_DURATION_MS = 500;
+const MAX_MOMENTUM_DURATION_MS = 1400;
 /** In pixels per millisecond. */
 const MIN_MOMENTUM_SPEED = 0.15;
 const EASING_EXPONENT = 3;
@@ -25,13 +27,18 @@ export class ViewportAnimator {
   }
 
   startMomentum(velocity: Point): void {
-    if (Math.hypot(velocity.x, velocity.y) < MIN_MOMENTUM_SPEED) {
+    const speed = Math.hypot(velocity.x, velocity.y);
+    if (speed < MIN_MOMENTUM_SPEED) {
       this.onEnd();
       return;
     }
+    const durationMs = Math.min(
+      speed * MOMENTUM_DURATION_MS,
+      MAX_MOMENTUM_DURATION_MS,
+    );
     // Over this offset, the eased movement starts at exactly `velocity`.
-    const offset = scalePoint(velocity, MOMENTUM_DURATION_MS / EASING_EXPONENT);
-    this.runAnimation(MOMENTUM_DURATION_MS, fraction =>
+    const offset = scalePoint(velocity, durationMs / EASING_EXPONENT);
+    this.runAnimation(durationMs, fraction =>
       this.viewport.panBy(scalePoint(offset, fraction)),
     );
   }

@@ -20,6 +20,8 @@ import {
 } from './placement';
 
 const MAX_ZOOM = 32;
+/** How far a zoomed document pans past its end, in CSS pixels, to clear the app's floating controls. */
+const BOTTOM_CLEARANCE = 180;
 /** The height in CSS pixels to which `revealText` enlarges a line of text. */
 const LEGIBLE_TEXT_HEIGHT = 10;
 
@@ -133,7 +135,8 @@ export class Viewport {
     const first = this.getLayoutPage(0).rect;
     const last = this.getLayoutPage(this.layout.length - 1).rect;
     const minY = this.getVerticalInset(first);
-    const maxY = last.y + last.height - this.getVerticalInset(last);
+    const clearance = BOTTOM_CLEARANCE * Math.min(this.zoom - 1, 1);
+    const maxY = last.y + last.height - this.getVerticalInset(last, clearance);
     const width = Math.max(...this.layout.map(page => page.rect.width));
     const maxX = Math.max(width - this.size.width / this.zoom, 0) / 2;
     this.center = {
@@ -144,8 +147,9 @@ export class Viewport {
   }
 
   /** How near the centre may come to the end of a page. A page shorter than the screen is centred. */
-  private getVerticalInset(pageRect: Rect): number {
-    return Math.min(pageRect.height, this.size.height / this.zoom) / 2;
+  private getVerticalInset(pageRect: Rect, clearance = 0): number {
+    const screenInset = this.size.height / 2 - clearance;
+    return clampValue(screenInset / this.zoom, 0, pageRect.height / 2);
   }
 
   private findCurrentPageIndex(): number {

@@ -85,13 +85,12 @@ export const viewer = {
   measure: {
     calibrateTitle: 'Set this page’s scale',
     calibrateMessage:
-      'Drag the two handles to the ends of a printed dimension. A long one is best.',
+      'Drag the handles to the ends of a long printed dimension, or tap each end.',
     enterLength: 'Enter its length',
     handlesTooClose: 'Move the handles further apart',
     recalibrate: 'Recalibrate',
-    lengthTitle: 'How long is that line?',
-    lengthSubtitle:
-      'Measurements are a guide. Build to the printed dimensions.',
+    lengthTitle: 'Set the scale',
+    caution: 'Measurements are a guide. Build to the printed dimensions.',
     lengthLabel: 'Printed length',
     readAs: 'That’s {{length}}',
     setScale: 'Set scale',
@@ -108,8 +107,8 @@ export const viewer = {
     },
   },
   compare: {
-    removed: 'Red: removed from {{name}}',
-    added: 'Blue: added in {{name}}',
+    removed: 'Removed from {{name}}',
+    added: 'Added in {{name}}',
     chooseVersion: 'Compare {{name}} with',
     stop: 'Stop comparing',
   },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  FooterHint,
   SegmentedControl,
   Sheet,
   TextField,
@@ -47,7 +48,6 @@ export function CalibrationSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={t('viewer.measure.lengthTitle')}
-      subtitle={t('viewer.measure.lengthSubtitle')}
       footer={
         <Button label={t('viewer.measure.setScale')} onPress={submitLength} />
       }
@@ -83,6 +83,7 @@ export function CalibrationSheet({
         value={unitSystem}
         onChange={onChangeUnitSystem}
       />
+      <FooterHint text={t('viewer.measure.caution')} />
     </Sheet>
   );
 }

@@ -1,11 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import { Touchable, Typography, VirtualList } from '../../../components';
 import type { ViewerPage } from '../../../services/viewer/useViewerPage';
 import { createThemedStyles, radii, spacing } from '../../../themes';
 
-const COLUMN_COUNT = 3;
+const PORTRAIT_COLUMN_COUNT = 3;
+const LANDSCAPE_COLUMN_COUNT = 5;
 
 interface ThumbnailGridProps {
   page: ViewerPage;
@@ -15,6 +16,7 @@ interface ThumbnailGridProps {
 /** Asks the viewer page for the thumbnails that are in view, and for no others. */
 export function ThumbnailGrid({ page, onSelect }: ThumbnailGridProps) {
   const { pageCount, thumbnailUrisByPageIndex, sendCommand } = page;
+  const { width, height } = useWindowDimensions();
   const [visibleIndexes, setVisibleIndexes] = useState<number[]>([]);
   const allIndexes = useMemo(
     () => Array.from({ length: pageCount }, (_, index) => index),
@@ -34,7 +36,9 @@ export function ThumbnailGrid({ page, onSelect }: ThumbnailGridProps) {
   return (
     <VirtualList
       data={allIndexes}
-      numColumns={COLUMN_COUNT}
+      numColumns={
+        width > height ? LANDSCAPE_COLUMN_COUNT : PORTRAIT_COLUMN_COUNT
+      }
       initialScrollIndex={page.pageIndex}
       onViewableItemsChanged={({ viewableItems }) =>
         setVisibleIndexes(viewableItems.map(({ item }) => item))

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow, TextTile } from '../../../components';
+import { Badge, ListRow, TextTile, Typography } from '../../../components';
 import { useDevice } from '../../../device';
 import type { DocumentVersion } from '../../../services/documents/documentQueries';
 import { formatVersionName } from '../../../services/documents/documentTitles';
@@ -21,7 +21,6 @@ export function VersionRow({ version, onPress }: VersionRowProps) {
   const { timeZone } = viewer.site;
   const isCurrent = version.versionId === viewer.currentVersion.versionId;
   const isViewed = version.versionId === viewer.version.versionId;
-  const name = formatVersionName(version);
   const label = version.revisionLabel ?? String(version.version);
   const fitsTile = countCharacters(label) <= MAX_TILE_TEXT_LENGTH;
   const uploadDate = formatRelativeDate(
@@ -41,11 +40,15 @@ export function VersionRow({ version, onPress }: VersionRowProps) {
           tone={isCurrent ? 'success' : 'neutral'}
         />
       }
-      title={joinDetails(name, version.note)}
+      title={formatVersionName(version)}
       subtitle={joinDetails(uploadDate, version.uploaderName)}
       badge={badge}
       hasChevron={!badge}
       onPress={onPress}
-    />
+    >
+      {version.note && (
+        <Typography variant="secondary">{version.note}</Typography>
+      )}
+    </ListRow>
   );
 }

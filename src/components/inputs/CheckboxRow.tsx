@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   indicator: { pointerEvents: 'none' },
-  box: { width: 28, height: 28, borderRadius: 8, overflow: 'hidden' },
+  box: { width: 28, height: 28, borderRadius: 4, overflow: 'hidden' },
 });

@@ -12,9 +12,9 @@ export function drawCardPhoto(
     ? `Expires ${expiryDate.split('-').reverse().join('/')}`
     : 'No expiry';
   const svg = `
-    <svg xmlns="http://www.w3.org/2000/svg" width="640" height="400" font-family="Noto Sans, sans-serif">
-      <rect width="640" height="400" fill="#8D8472"/>
-      <g transform="rotate(-2 320 200)">
+    <svg xmlns="http://www.w3.org/2000/svg" width="680" height="400" font-family="Noto Sans, sans-serif">
+      <rect width="680" height="400" fill="#8D8472"/>
+      <g transform="translate(20) rotate(-2 320 200)">
         <rect x="70" y="45" width="500" height="310" rx="20" fill="#FBFBF7"/>
         <path d="M70 120V65a20 20 0 0 1 20-20h460a20 20 0 0 1 20 20v55z" fill="${headingColor}"/>
         <text x="98" y="92" font-size="24" font-weight="bold" fill="#FFFFFF">${escapeXml(heading)}</text>

@@ -16,7 +16,8 @@ const nameSchema = buildTextSchema(limits.nameLength);
 
 export function NewLicenceScreen() {
   const { t } = useTranslation();
-  const savedCards = useSavedCards();
+  // The list is read once, or the licence would conflict with itself as soon as it is saved.
+  const [savedCards] = useState(useSavedCards());
   const sites = useSitesQuery().data ?? [];
   const [name, setName] = useState('');
   const licenceType = name.trim();
@@ -38,6 +39,7 @@ export function NewLicenceScreen() {
     <SaveCardForm
       header={<ScreenHeader title={t('cards.list.addLicence')} />}
       licenceType={licenceType}
+      isLicenceTypeEdited={licenceType !== ''}
       licenceTypeError={licenceType ? nameError : t('cards.editor.nameMissing')}
     >
       <TextField

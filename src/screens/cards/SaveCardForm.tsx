@@ -25,6 +25,7 @@ interface SaveCardFormProps {
   savedCard?: SavedCard;
   /** Why `licenceType` cannot be saved. */
   licenceTypeError?: string;
+  isLicenceTypeEdited?: boolean;
   isDeleted?: boolean;
 }
 
@@ -34,6 +35,7 @@ export function SaveCardForm({
   licenceType,
   savedCard,
   licenceTypeError,
+  isLicenceTypeEdited = false,
   isDeleted = false,
   children,
 }: PropsWithChildren<SaveCardFormProps>) {
@@ -73,7 +75,7 @@ export function SaveCardForm({
         onEdit={addEdits}
       />
       <CardFormExit
-        hasEdits={hasEdits}
+        hasEdits={hasEdits || isLicenceTypeEdited}
         isFinished={saveCard.isSuccess || isDeleted}
       />
     </Screen>

@@ -19,8 +19,13 @@ export function InductionUploadBanner({ site }: { site: Site }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const unsentInduction = useUnsentInduction(site.id);
-  const canInduct = site.status === 'active' && !site.membership.isBlocked;
-  const reopenButton = canInduct && (
+  const { inductionState, isBlocked } = site.membership;
+  // Until the server has the induction, the site's own main action resumes it.
+  const canResubmit =
+    inductionState === 'pending_upload' &&
+    site.status === 'active' &&
+    !isBlocked;
+  const reopenButton = canResubmit && (
     <Button
       size="medium"
       variant="secondary"
@@ -43,7 +48,7 @@ export function InductionUploadBanner({ site }: { site: Site }) {
   if (unsentInduction) {
     return <UploadProgress {...unsentInduction} />;
   }
-  if (canInduct && site.membership.inductionState === 'pending_upload') {
+  if (canResubmit) {
     return (
       <Banner
         tone="warning"

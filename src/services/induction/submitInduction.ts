@@ -6,6 +6,7 @@ import { stageUpload } from '../media/stageUpload';
 import type { Session } from '../session/SessionContext';
 import type { Site } from '../sites/siteQueries';
 import type { Command } from '../sync/commands';
+import { editDraftCard } from './draftEdits';
 import type { InductionAnswers } from './inductionAnswers';
 import { getDraft, updateDraft } from './inductionDrafts';
 
@@ -26,6 +27,13 @@ export async function submitInduction(
     await session.outbox.discardRecord(previousSubmission.inductionId);
   }
 
+  // Prefilled values join the draft, so that a refusal keeps them even if their saved card is gone.
+  for (const { licenceType, number, expiryDate } of [
+    answers.safetyCard,
+    ...answers.licences,
+  ]) {
+    editDraftCard(session, site.id, licenceType, { number, expiryDate });
+  }
   const inductionId = createRecordId();
   updateDraft(session, site.id, {
     submission: { inductionId, uploadCount: uploads.length },

@@ -20,7 +20,7 @@ export const induction = {
     incomplete: 'Tick “I have read these” to continue',
     emptyTitle: 'No rules or notices yet',
     emptyMessage:
-      'Follow the signs on site. If the manager posts any, you’ll see them when you sign in.',
+      'Follow the signs on site. You’ll see any new notices when you sign in.',
   },
   documents: {
     title: 'Safety documents',

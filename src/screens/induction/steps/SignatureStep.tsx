@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   InlineError,
@@ -21,8 +21,11 @@ import { formatDate } from '../../../utils/time';
 import { useInduction } from '../InductionContext';
 import { SignatureImage } from './SignatureImage';
 import { StepHeader } from './StepHeader';
-import { StepTitle } from './StepScreen';
+import { OfflineBanner, StepTitle } from './StepScreen';
 import { useSignatureInput } from './useSignatureInput';
+
+/** Below this, the declaration and a full-height pad do not both fit. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export function SignatureStep() {
   const { t } = useTranslation();
@@ -34,6 +37,7 @@ export function SignatureStep() {
     formatDate(useToday(site.timeZone)),
   );
   const input = useSignatureInput();
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
 
   const footer = (
     <>
@@ -63,6 +67,7 @@ export function SignatureStep() {
         style={styles.text}
         contentContainerStyle={styles.textContent}
       >
+        {isTall && <OfflineBanner />}
         <StepTitle
           title={t('induction.signature.title')}
           description={t('induction.signature.declaration', {
@@ -70,7 +75,7 @@ export function SignatureStep() {
           })}
         />
       </ScrollView>
-      <View style={styles.paper}>
+      <View style={[styles.paper, isTall && styles.tallPaper]}>
         <View style={styles.pad}>
           {answers.signature ? (
             <SignatureImage path={answers.signature.path} />
@@ -100,16 +105,16 @@ export function SignatureStep() {
 const useStyles = createThemedStyles(colors => ({
   text: { flexGrow: 0 },
   textContent: { gap: spacing.md },
+  // The height is fixed, because resizing the pad's canvas would disturb a drawn signature.
   paper: {
-    flexGrow: 1,
-    minHeight: 190,
-    maxHeight: 330,
+    height: 176,
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: radii.card,
     borderColor: colors.border,
     backgroundColor: colors.paper,
   },
+  tallPaper: { height: 310 },
   pad: { flex: 1 },
   // The paper is white in both themes, so what lies on it uses the light colours.
   signatureLine: {

@@ -27,22 +27,25 @@ export function StepScreen({
 }: PropsWithChildren<StepTitleProps & { footer?: ReactNode }>) {
   return (
     <Screen header={<StepHeader />} footer={footer}>
+      <OfflineBanner />
       <StepTitle {...titleProps} />
       {children}
     </Screen>
   );
 }
 
-/** The step's title, with the connection's state above it and any refusal of the step below. */
-export function StepTitle(titleProps: StepTitleProps) {
+export function OfflineBanner() {
   const { t } = useTranslation();
+  return useIsOnline() ? null : (
+    <Banner tone="info" icon={CloudOff} message={t('induction.offline')} />
+  );
+}
+
+/** The step's title, followed by the server's refusal if that concerns this step. */
+export function StepTitle(titleProps: StepTitleProps) {
   const { draft, refusal } = useInduction();
-  const isOnline = useIsOnline();
   return (
     <>
-      {!isOnline && (
-        <Banner tone="info" icon={CloudOff} message={t('induction.offline')} />
-      )}
       <PageTitle {...titleProps} />
       {refusal?.step === draft.step && (
         <Banner tone="danger" icon={TriangleAlert} message={refusal.message} />

@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildRequirements,
+  buildRevisionDocument,
+  buildRevisionNotice,
+  buildSavedCard,
+} from '../../dev/builders/inductions';
+import { buildDocument } from '../../dev/builders/documents';
+import { buildSite } from '../../dev/builders/sites';
+import {
+  advanceTime,
+  createLoggedInPhone,
+  renderApp,
+} from '../support/renderApp';
+import { pressButton } from './support';
+
+async function renderSiteDetail(
+  requirements,
+  { documents = [], savedCards = [] } = {},
+) {
+  const { api, device } = await createLoggedInPhone({ sites: [buildSite()] });
+  api.respondTo('get', '/sites/{siteId}/outstanding-requirements', () =>
+    buildRequirements(requirements),
+  );
+  api.respondTo('get', '/sites/{siteId}/documents', () => documents);
+  api.respondTo('get', '/me/cards', () => savedCards);
+  await renderApp(device);
+  await pressButton(/Lot 4 Build/);
+  await advanceTime(10);
+  return api;
+}
+
+async function acknowledgeChangedNotices() {
+  await pressButton(/1 is new or changed/);
+  await pressButton('I have read these');
+}
+
+it('acknowledges changed notices with the revision that was shown', async () => {
+  const api = await renderSiteDetail({
+    revisionNumber: 5,
+    notices: [buildRevisionNotice('Crane lift')],
+  });
+
+  await acknowledgeChangedNotices();
+
+  const [request] = api.listRequests(
+    'post',
+    '/sites/{siteId}/acknowledgements',
+  );
+  expect(request.body).toMatchObject({
+    revisionNumber: 5,
+    documentVersionId: null,
+  });
+});
+
+it('hides a prompt while its acknowledgement is still in the outbox', async () => {
+  await renderSiteDetail({ notices: [buildRevisionNotice('Crane lift')] });
+
+  await acknowledgeChangedNotices();
+
+  expect(await screen.findByText('My induction')).toBeOnTheScreen();
+  expect(screen.queryByText('New since your induction')).toBeNull();
+});
+
+it('acknowledges a required version that was opened elsewhere', async () => {
+  const api = await renderSiteDetail(
+    { documents: [buildRevisionDocument()] },
+    { documents: [buildDocument({ category: 'safety', isOpened: true })] },
+  );
+
+  const requests = api.listRequests('post', '/sites/{siteId}/acknowledgements');
+  expect(requests.map(request => request.body.documentVersionId)).toEqual([
+    'document-1-v1',
+  ]);
+});
+
+it('sends a newly required licence from the saved card with no typing', async () => {
+  const savedCards = [
+    buildSavedCard({ licenceType: 'Forklift', number: 'LF 4471' }),
+  ];
+  const api = await renderSiteDetail(
+    { licenceTypes: ['Forklift'] },
+    { savedCards },
+  );
+  await pressButton(/^Forklift/);
+  await screen.findByDisplayValue('LF 4471');
+
+  await pressButton('Send to site');
+
+  const [request] = api.listRequests('post', '/sites/{siteId}/cards');
+  expect(request.body.card).toMatchObject({
+    licenceType: 'Forklift',
+    number: 'LF 4471',
+    sourceMediaId: 'saved-photo-1',
+  });
+});

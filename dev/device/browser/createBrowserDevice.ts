@@ -11,9 +11,9 @@ import { browserFiles } from './browserFiles';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
 import { browserTransfers } from './browserTransfers';
 import { BrowserViewerWebView } from './BrowserViewerWebView';
+import { installBrowserClock } from './installBrowserClock';
 import {
   isSwitchOn,
-  readSetting,
   setSwitch,
   SETTINGS_CHANGE_EVENT,
 } from './previewSettings';
@@ -23,7 +23,7 @@ export function createBrowserDevice(): Device {
   const notifications = createLocalStore('notifications');
   return {
     config: { apiUrl: `${window.location.origin}/api`, appVersion: version },
-    clock: { now: () => Date.now() + readSetting('clockOffsetMs') },
+    clock: installBrowserClock(),
     locale: {
       getRegion: () => 'AU',
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -2,7 +2,7 @@ import type { Schemas } from '../../src/services/api/types';
 import { createMediaId, createRecordId } from '../../src/utils/ids';
 import type { ApiUser } from './accounts';
 
-export interface VersionInput {
+interface VersionInput {
   content: Uint8Array;
   revisionLabel?: string;
   note?: string;

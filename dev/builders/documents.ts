@@ -1,6 +1,6 @@
 import type { Schemas } from '../../src/services/api/types';
 
-export function buildDocumentVersion(
+function buildDocumentVersion(
   overrides: Partial<Schemas['DocumentVersion']> = {},
 ): Schemas['DocumentVersion'] {
   const { versionId = 'version-1', mediaId = `media-of-${versionId}` } =

@@ -10,7 +10,7 @@ export type DocumentFile = Pick<
   'mediaId' | 'mimeType' | 'sizeBytes'
 >;
 
-export interface SavedFile extends DocumentFile {
+interface SavedFile extends DocumentFile {
   siteId: string;
 }
 
@@ -25,10 +25,6 @@ export const fileExtensions: Record<Schemas['MimeType'], string> = {
   'image/jpeg': 'jpg',
   'image/png': 'png',
 };
-
-export function getDocumentsDirectory({ directories }: UserServices): string {
-  return `${directories.cache}/documents`;
-}
 
 export function sumFileSizes(files: DocumentFile[]): number {
   return files.reduce((total, file) => total + file.sizeBytes, 0);
@@ -79,7 +75,7 @@ function getSavedFilePath(
   services: UserServices,
   { mediaId, mimeType }: DocumentFile,
 ): string {
-  return `${getDocumentsDirectory(services)}/${mediaId}.${fileExtensions[mimeType]}`;
+  return `${services.directories.cache}/documents/${mediaId}.${fileExtensions[mimeType]}`;
 }
 
 /** A captive portal's page and a cut-off body can both arrive as a 200, so the size is checked. */

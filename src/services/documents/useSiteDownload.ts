@@ -25,8 +25,7 @@ export function useSiteDownload(siteId: string, documents: SiteDocument[]) {
     isSynced,
     setIsSynced: (isOn: boolean) => setSiteSynced(session, siteId, isOn),
     unsavedDocuments: documents.filter(({ mediaId }) => !savedFiles[mediaId]),
-    hasFailed:
-      download !== undefined && download.isError && !download.isFetching,
+    hasEnded: download?.fetchStatus === 'idle',
     retry: () => download?.refetch(),
   };
 }

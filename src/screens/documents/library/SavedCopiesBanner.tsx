@@ -90,7 +90,7 @@ export function SavedCopiesBanner({
       />
     );
   }
-  if (download.hasFailed) {
+  if (download.hasEnded) {
     return (
       <Banner
         tone="warning"

@@ -10,12 +10,13 @@ import {
   SIGNATURE_WIDTH,
 } from '../../dev/sampleImages/signature';
 import { testLogins } from '../../dev/testLogins';
+import { pickDateOrTime } from './attendance';
 import { chooseFiles, getButton, getText, getTextField } from './phone';
 import { enterSiteCode } from './sites';
 
 const WORKER_NAME = testLogins.inductedWorker.fullName;
 
-export const REQUIRED_DOCUMENT_TITLE = 'Site safety plan';
+const REQUIRED_DOCUMENT_TITLE = 'Site safety plan';
 export const SAFETY_CARD = {
   licenceType: null,
   number: '0048 2217',
@@ -88,11 +89,9 @@ export async function addCardPhoto(
 export async function setExpiryDate(page: Page, expiryDate: string | null) {
   if (expiryDate === null) {
     await page.getByRole('checkbox', { name: 'Doesn’t expire' }).click();
-    return;
+  } else {
+    await pickDateOrTime(page, 'Expiry date', expiryDate);
   }
-  await getButton(page, /^Expiry date/).click();
-  await page.getByLabel('Expiry date', { exact: true }).fill(expiryDate);
-  await getButton(page, /^Expiry date/).click();
 }
 
 export async function fillCard(page: Page, card) {

@@ -49,7 +49,10 @@ function InductionLoader({ site }: SiteScreenProps<'Induction'>) {
   const { t } = useTranslation();
   const revisionQuery = useRevisionQuery(site.id);
   // A manager arrives without a code lookup, and a resumed draft may need newer files.
-  useQuery(buildInductionPreparationQuery(useSession(), site));
+  useQuery({
+    ...buildInductionPreparationQuery(useSession(), site),
+    enabled: revisionQuery.isSuccess,
+  });
 
   const header = <ScreenHeader backKind="close" title={site.name} />;
   if (site.status === 'archived' || site.membership.isBlocked) {

@@ -6,7 +6,7 @@ import {
   updateCachedRequirements,
 } from '../induction/requirements';
 import { getCachedImagePath } from '../media/imageCache';
-import { mediaCommandHandlers } from '../media/mediaCommands';
+import { removeStagedUpload } from '../media/stageUpload';
 import type { UserServices } from '../session/UserServices';
 import type { CommandHandler } from '../sync/CommandHandler';
 import { reloadSavedCards } from './cardQueries';
@@ -23,7 +23,7 @@ const uploadCardPhoto: CommandHandler<CardPhotoUpload> = {
     await services.transfers.uploadMedia(upload);
     await cacheSavedCard(services, upload);
   },
-  cleanUp: mediaCommandHandlers.upload_media.cleanUp,
+  cleanUp: removeStagedUpload,
 };
 
 const submitCard: CommandHandler<SubmitCardPayload> = {

@@ -1,7 +1,7 @@
 import { toIsoString } from '../../utils/time';
 import type { MediaUpload } from '../api/FileTransfers';
 import type { Schemas } from '../api/types';
-import { mediaCommandHandlers } from '../media/mediaCommands';
+import { removeStagedUpload } from '../media/stageUpload';
 import type { UserServices } from '../session/UserServices';
 import { buildSitesQuery, getSiteKey } from '../sites/siteQueries';
 import type { CommandHandler } from '../sync/CommandHandler';
@@ -29,7 +29,7 @@ const uploadSignature: CommandHandler<MediaUpload & { siteId: string }> = {
     await reloadSite(services, siteId);
     await deleteDraft(services, siteId);
   },
-  cleanUp: mediaCommandHandlers.upload_media.cleanUp,
+  cleanUp: removeStagedUpload,
 };
 
 const acknowledgeRequirement: CommandHandler<

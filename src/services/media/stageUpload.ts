@@ -15,3 +15,10 @@ export async function stageUpload(
   await device.files.copy(sourcePath, path);
   return { mediaId, path, mimeType };
 }
+
+export function removeStagedUpload(
+  { path }: MediaUpload,
+  { device }: UserServices,
+): Promise<void> {
+  return device.files.remove(path);
+}

@@ -2,7 +2,6 @@ import { attendanceCommandHandlers } from '../attendance/attendanceCommands';
 import { cardCommandHandlers } from '../cards/cardCommands';
 import { documentCommandHandlers } from '../documents/documentCommands';
 import { inductionCommandHandlers } from '../induction/inductionCommands';
-import { mediaCommandHandlers } from '../media/mediaCommands';
 import { rollCallCommandHandlers } from '../rollCalls/rollCallCommands';
 import type { UserServices } from '../session/UserServices';
 import type { CommandHandler } from './CommandHandler';
@@ -14,7 +13,6 @@ const commandHandlers = {
   ...cardCommandHandlers,
   ...documentCommandHandlers,
   ...inductionCommandHandlers,
-  ...mediaCommandHandlers,
   ...rollCallCommandHandlers,
 };
 

@@ -2,6 +2,7 @@ import { createDocument } from '../../dev/actions/documents';
 import { createSite } from '../../dev/actions/sites';
 import { knownDimension, writeSpecification } from '../../dev/sampleDocuments';
 import { comparisonColors } from '../../src/services/viewer/comparisonColors';
+import { openDocuments } from '../support/documents';
 import { expect, test as base } from '../support/fixtures';
 import {
   getButton,
@@ -15,7 +16,6 @@ import {
   dragHandle,
   getViewerFrame,
   openDocument,
-  openPlans,
   PLAN_NAME,
   toggleTool,
   uploadRevisedPlan,
@@ -30,7 +30,7 @@ const test = base.extend({
   async planViewer({ openApp, manager }, use) {
     await uploadRevisedPlan(manager, (await createSite(manager)).id);
     const page = await openApp(manager);
-    await openPlans(page);
+    await openDocuments(page, 'Plans & specs');
     await openDocument(page, PLAN_NAME);
     await use(page);
   },
@@ -42,7 +42,7 @@ const test = base.extend({
       content: await writeSpecification(),
     });
     const page = await openApp(manager);
-    await openPlans(page);
+    await openDocuments(page, 'Plans & specs');
     await page.getByRole('tab', { name: 'Specs' }).click();
     await openDocument(page, SPECIFICATION_TITLE);
     await use(page);

@@ -8,6 +8,7 @@ import {
   writeGroundFloorPlan,
 } from '../../dev/sampleDocuments';
 import { captureScreen } from '../support/captureScreen';
+import { openDocuments } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 import {
   getButton,
@@ -19,7 +20,6 @@ import {
   calibrateOnKnownDimension,
   getViewerFrame,
   openDocument,
-  openPlans,
   PLAN_NAME,
   toggleTool,
   uploadRevisedPlan,
@@ -32,7 +32,7 @@ const LONG_TITLE =
 async function openSampleSet(openApp, manager) {
   await uploadSampleDocuments(manager, (await createSite(manager)).id);
   const page = await openApp(manager);
-  await openPlans(page);
+  await openDocuments(page, 'Plans & specs');
   return page;
 }
 
@@ -118,7 +118,7 @@ test('downloading, cancelled, offline and damaged', async ({
   const plan = await uploadRevisedPlan(manager, (await createSite(manager)).id);
   const fileUrl = `**/media/${plan.mediaId}`;
   const page = await openApp(manager);
-  await openPlans(page);
+  await openDocuments(page, 'Plans & specs');
   await page.route(fileUrl, () => undefined);
   await page.getByRole('button', { name: PLAN_NAME }).click();
   await captureScreen(page, 'viewer-downloading');
@@ -157,7 +157,7 @@ test('long names', async ({ openApp, manager }) => {
     note: 'Bathroom wall moved 300 east to suit the revised hydraulic layout',
   });
   const page = await openApp(manager);
-  await openPlans(page);
+  await openDocuments(page, 'Plans & specs');
   await openDocument(page, PLAN_NAME);
   await getButton(page, /Show versions/).click();
   await captureScreen(page, 'viewer-versions-long');

@@ -14,7 +14,6 @@ import {
   writeGroundFloorPlan,
 } from '../../dev/sampleDocuments';
 import { getButton, getText, getTextField } from './phone';
-import { openSite } from './sites';
 
 /** The viewer page: the app's frame, or a page of its own. */
 type ViewerFrame = FrameLocator | Page;
@@ -41,12 +40,6 @@ export function getViewerFrame(page: Page): FrameLocator {
 
 export async function waitUntilSharp(frame: ViewerFrame) {
   await expect(frame.locator('#pages')).toHaveAttribute('aria-busy', 'false');
-}
-
-/** Opens Plans & specs, starting from Home. */
-export async function openPlans(page: Page) {
-  await openSite(page);
-  await getButton(page, /^Plans & specs/).click();
 }
 
 /** Opens a document from the list that is on the screen, and waits until it is drawn. */

@@ -1,26 +1,29 @@
 import * as yup from 'yup';
 import { i18n } from '../../i18n';
 import { limits } from '../api/limits.generated';
-import type { Schemas } from '../api/types';
 import { optionalMobileSchema, toE164 } from '../auth/contacts';
 import { buildTextSchema } from '../forms/textSchema';
+import type { Attendee } from './attendeeSignIns';
 
 export const attendeeKinds = ['visitor', 'member'] as const;
 
-/** The fields of the kind that is not chosen keep what was typed, and are not validated. */
-const onlyForVisitor = { is: 'member', then: () => yup.mixed() };
+/** While a member is being signed in, a visitor's fields keep their text and are not validated. */
+const skipForMember = { is: 'member', then: () => yup.mixed() };
+
+const nameSchema = buildTextSchema(limits.nameLength);
 
 export const attendeeSchema = yup.object({
   kind: yup.string().oneOf(attendeeKinds).required(),
-  fullName: buildTextSchema(limits.nameLength)
+  fullName: nameSchema
     .required(i18n.t('register.signIn.fullNameRequired'))
-    .when('kind', onlyForVisitor),
-  company: buildTextSchema(limits.nameLength)
+    .when('kind', skipForMember),
+  company: nameSchema
     .required(i18n.t('register.signIn.companyRequired'))
-    .when('kind', onlyForVisitor),
-  mobile: optionalMobileSchema.when('kind', onlyForVisitor),
-  userId: yup
-    .string()
+    .when('kind', skipForMember),
+  mobile: optionalMobileSchema.when('kind', skipForMember),
+  member: yup
+    .mixed<Attendee>()
+    .nullable()
     .defined()
     .when('kind', {
       is: 'member',
@@ -33,14 +36,22 @@ export const attendeeSchema = yup.object({
 
 export type AttendeeValues = yup.InferType<typeof attendeeSchema>;
 
-export function toAttendee({
+export function getAttendee({
   kind,
-  userId,
+  member,
   fullName,
   company,
   mobile,
-}: AttendeeValues): Schemas['Attendee'] {
-  return kind === 'member'
-    ? { kind, userId }
-    : { kind, fullName, company, mobile: toE164(mobile) || null };
+}: AttendeeValues): Attendee {
+  if (kind === 'member' && member) {
+    return member;
+  }
+  return {
+    userId: null,
+    fullName,
+    company,
+    trade: '',
+    mobile: toE164(mobile) || null,
+    inductionState: 'not_inducted',
+  };
 }

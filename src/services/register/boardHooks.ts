@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { coalesceCalls } from '../../utils/coalesceCalls';
 import { createRecordId } from '../../utils/ids';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 import { useSession } from '../session/SessionContext';
 import type { UserServices } from '../session/UserServices';
-import { buildBoardQuery } from './boardQueries';
+import { useOutboxItems } from '../sync/useOutboxItems';
+import { applyUnsentSignIns } from './attendeeSignIns';
+import { buildBoardQuery, type Board } from './boardQueries';
 import { BoardSocket, type SocketStatus } from './BoardSocket';
 
 /** Keeps the saved list's time current while nothing changes, for when the signal goes. */
@@ -16,6 +18,22 @@ const CONNECTED_POLL_INTERVAL_MS = MINUTE_MS;
 const DISCONNECTED_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 export type LiveBoard = ReturnType<typeof useLiveBoard>;
+
+/** The site's board, with the sign-ins that are waiting in this phone's outbox. */
+export function useBoardQuery(
+  siteId: string,
+  refetchInterval: number | false = false,
+) {
+  const outboxItems = useOutboxItems();
+  return useQuery({
+    ...buildBoardQuery(useSession().api, siteId),
+    select: useCallback(
+      (board: Board) => applyUnsentSignIns(board, siteId, outboxItems),
+      [siteId, outboxItems],
+    ),
+    refetchInterval,
+  });
+}
 
 /** The site's board, updated over a socket for as long as the screen is visible. */
 export function useLiveBoard(siteId: string) {
@@ -26,10 +44,7 @@ export function useLiveBoard(siteId: string) {
     socketStatus === 'connected'
       ? CONNECTED_POLL_INTERVAL_MS
       : DISCONNECTED_POLL_INTERVAL_MS;
-  const query = useQuery({
-    ...buildBoardQuery(useSession().api, siteId),
-    refetchInterval: isVisible && pollIntervalMs,
-  });
+  const query = useBoardQuery(siteId, isVisible && pollIntervalMs);
   const status: SocketStatus =
     isOnline && !query.error ? socketStatus : 'disconnected';
   return { query, status };

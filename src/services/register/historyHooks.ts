@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useReducer } from 'react';
-import { useNow } from '../../hooks/useNow';
-import { MINUTE_MS, toCalendarDate } from '../../utils/time';
+import { useToday } from '../../hooks/useToday';
 import type { Schemas } from '../api/types';
 import { transientQueryOptions } from '../session/queryClient';
 import { useSession } from '../session/SessionContext';
@@ -20,7 +19,7 @@ export type HistoryFilterState = ReturnType<typeof useHistoryFilter>;
 
 /** Starts with the current week in `timeZone`. */
 export function useHistoryFilter(siteId: string | null, timeZone: string) {
-  const today = toCalendarDate(useNow(MINUTE_MS), timeZone);
+  const today = useToday(timeZone);
   const [filter, changeFilter] = useReducer(updateFilter, {
     ...emptyCriteria,
     siteId,

@@ -3,6 +3,7 @@ import { cardCommandHandlers } from '../cards/cardCommands';
 import { documentCommandHandlers } from '../documents/documentCommands';
 import { inductionCommandHandlers } from '../induction/inductionCommands';
 import { rollCallCommandHandlers } from '../rollCalls/rollCallCommands';
+import { attendeeCommandHandlers } from '../register/attendeeCommands';
 import type { UserServices } from '../session/UserServices';
 import type { CommandHandler } from './CommandHandler';
 import { Outbox } from './Outbox';
@@ -10,6 +11,7 @@ import { Outbox } from './Outbox';
 /** Every kind of write that goes through the outbox. The keys are stored on the phone. */
 const commandHandlers = {
   ...attendanceCommandHandlers,
+  ...attendeeCommandHandlers,
   ...cardCommandHandlers,
   ...documentCommandHandlers,
   ...inductionCommandHandlers,

@@ -63,15 +63,14 @@ function Attendee({ entry, timeZone, now }: EntryProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const badges = listBoardBadges(entry, timeZone);
-  return (
-    <Touchable
-      onPress={() =>
-        navigation.navigate('AttendanceDetail', {
+  const openDetail = () =>
+    entry.isUnsent
+      ? navigation.navigate('UnsentItems')
+      : navigation.navigate('AttendanceDetail', {
           attendanceId: entry.attendanceId,
-        })
-      }
-      style={styles.attendee}
-    >
+        });
+  return (
+    <Touchable onPress={openDetail} style={styles.attendee}>
       <Avatar
         name={entry.fullName}
         tone={isOverdue(entry, now) ? 'warning' : 'neutral'}

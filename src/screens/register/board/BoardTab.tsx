@@ -3,9 +3,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, CardList, EmptyState } from '../../../components';
-import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
+import { useRetainedValue } from '../../../hooks/useRetainedValue';
 import { useIsSmsAvailable } from '../../../services/auth/loginHooks';
 import {
   emptyBoardFilter,
@@ -21,6 +21,7 @@ import { getReminderState } from '../../../services/register/reminders';
 import type { Site } from '../../../services/sites/siteQueries';
 import { formatRecentTime } from '../../../utils/time';
 import { QueryContent } from '../../common/QueryContent';
+import { UnsentItemsBanner } from '../../sync/UnsentItemsBanner';
 import { NoFilterMatches } from '../NoFilterMatches';
 import { BoardRow } from './BoardRow';
 import { BoardToolbar } from './BoardToolbar';
@@ -55,14 +56,9 @@ function BoardList({
   const isSmsAvailable = useIsSmsAvailable();
   const [filter, setFilter] = useState(emptyBoardFilter);
   const [recipient, setRecipient] = useState<BoardEntry | null>(null);
-  const reminderSheet = useDisclosure();
+  const shownRecipient = useRetainedValue(recipient);
   const entries = filterBoardEntries(board.entries, filter, now);
   const isSiteEmpty = board.entries.length === 0;
-
-  function openReminderSheet(entry: BoardEntry) {
-    setRecipient(entry);
-    reminderSheet.open();
-  }
 
   const toolbar = (
     <BoardToolbar
@@ -75,10 +71,12 @@ function BoardList({
   );
   return (
     <>
-      {liveBoard.status === 'disconnected' && (
+      {liveBoard.status === 'disconnected' ? (
         <BoardAgeBanner
           time={formatRecentTime(board.generatedAt, site.timeZone, now)}
         />
+      ) : (
+        <UnsentItemsBanner />
       )}
       <CardList
         items={entries}
@@ -99,17 +97,17 @@ function BoardList({
             timeZone={site.timeZone}
             now={now}
             reminderState={getReminderState(entry, { now, isSmsAvailable })}
-            onRemind={() => openReminderSheet(entry)}
+            onRemind={() => setRecipient(entry)}
           />
         )}
       />
-      {recipient && (
+      {shownRecipient && (
         <ReminderSheet
-          isOpen={reminderSheet.isOpen}
-          onClose={reminderSheet.close}
+          isOpen={recipient !== null}
+          onClose={() => setRecipient(null)}
           site={site}
           board={board}
-          recipient={recipient}
+          recipient={shownRecipient}
         />
       )}
     </>

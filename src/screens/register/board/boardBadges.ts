@@ -39,6 +39,9 @@ export function listBoardBadges(
       label: i18n.t('register.badges.clockWarning'),
     });
   }
+  if (entry.isUnsent) {
+    badges.push({ tone: 'info', label: i18n.t('register.badges.unsent') });
+  }
   return badges.concat(getReminderBadge(entry, timeZone) ?? []);
 }
 
@@ -55,18 +58,14 @@ function getReminderBadge(
       label: i18n.t('register.badges.reminderUnconfirmed'),
     };
   }
-  if (reminderQuota.remainingCount === 0) {
-    return {
-      tone: 'neutral',
-      label: i18n.t('register.badges.reminderLimitReached'),
-    };
+  if (!lastReminderAt) {
+    return null;
   }
-  if (lastReminderAt) {
-    const time = formatTime(lastReminderAt, timeZone);
-    return {
-      tone: 'neutral',
-      label: i18n.t('register.badges.reminded', { time }),
-    };
-  }
-  return null;
+  const label =
+    reminderQuota.remainingCount === 0
+      ? i18n.t('register.badges.reminderLimitReached')
+      : i18n.t('register.badges.reminded', {
+          time: formatTime(lastReminderAt, timeZone),
+        });
+  return { tone: 'neutral', label };
 }

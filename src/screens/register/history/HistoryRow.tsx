@@ -1,21 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  Badge,
-  Column,
-  ListRow,
-  Typography,
-} from '../../../components';
+import { Avatar, Column, ListRow, Typography } from '../../../components';
 import { i18n } from '../../../i18n';
 import { useStackNavigation } from '../../../navigation/routes';
+import { formatRecordTime } from '../../../services/attendance/attendanceTimes';
 import type { HistoryItem } from '../../../services/register/historyHooks';
 import { joinDetails } from '../../../utils/text';
-import {
-  formatCompactDuration,
-  formatRecentTime,
-  formatTime,
-  toMilliseconds,
-} from '../../../utils/time';
+import { formatCompactDuration, toMilliseconds } from '../../../utils/time';
+import { AttendanceStatusBadge } from '../../attendance/AttendanceStatusBadge';
 
 export function HistoryRow({
   item,
@@ -67,12 +58,9 @@ export function HistoryRow({
 /** The hours of a record that has them, and otherwise its status. */
 function Outcome({ item }: { item: HistoryItem }) {
   const { t } = useTranslation();
-  if (item.isVoided) {
-    return <Badge label={t('register.statuses.voided')} />;
-  }
   return (
     <Column align="flex-end">
-      {item.departedAt ? (
+      {item.departedAt && !item.isVoided ? (
         <Typography
           variant="bodyStrong"
           color={item.beganBeforeRange ? 'textSecondary' : 'text'}
@@ -82,10 +70,7 @@ function Outcome({ item }: { item: HistoryItem }) {
           )}
         </Typography>
       ) : (
-        <Badge
-          tone={item.status === 'on_site' ? 'success' : 'warning'}
-          label={t(`register.statuses.${item.status}`)}
-        />
+        <AttendanceStatusBadge attendance={item} />
       )}
       {item.isCorrected && (
         <Typography variant="caption" color="textSecondary">
@@ -96,15 +81,12 @@ function Outcome({ item }: { item: HistoryItem }) {
   );
 }
 
-function formatTimes({ arrivedAt, departedAt, timeZone }: HistoryItem): string {
-  const arrival = formatTime(arrivedAt, timeZone);
-  if (!departedAt) {
-    return i18n.t('register.history.arrived', { arrival });
-  }
-  const departure = formatRecentTime(
-    departedAt,
-    timeZone,
-    toMilliseconds(arrivedAt),
-  );
-  return i18n.t('register.history.timeSpan', { arrival, departure });
+function formatTimes(item: HistoryItem): string {
+  const arrival = formatRecordTime(item, item.arrivedAt);
+  return item.departedAt
+    ? i18n.t('register.history.timeSpan', {
+        arrival,
+        departure: formatRecordTime(item, item.departedAt),
+      })
+    : i18n.t('register.history.arrived', { arrival });
 }

@@ -14,10 +14,8 @@ import {
   type Member,
 } from '../../../services/people/peopleQueries';
 import type { AttendeeValues } from '../../../services/register/attendeeSchema';
-import {
-  buildBoardQuery,
-  type Board,
-} from '../../../services/register/boardQueries';
+import { useBoardQuery } from '../../../services/register/boardHooks';
+import type { Board } from '../../../services/register/boardQueries';
 import { useSession } from '../../../services/session/SessionContext';
 import { joinDetails } from '../../../utils/text';
 import { QueryContent } from '../../common/QueryContent';
@@ -32,7 +30,7 @@ export function MemberField({
   const { t } = useTranslation();
   const { api } = useSession();
   const membersQuery = useQuery(buildMembersQuery(api, siteId));
-  const board = useQuery(buildBoardQuery(api, siteId)).data;
+  const board = useBoardQuery(siteId).data;
   return (
     <QueryContent
       query={membersQuery}
@@ -59,7 +57,7 @@ function MemberSelect({
 }) {
   const { t } = useTranslation();
   const picker = useDisclosure();
-  const { field, fieldState } = useController({ control, name: 'userId' });
+  const { field, fieldState } = useController({ control, name: 'member' });
   if (members.length === 0) {
     return (
       <Banner
@@ -76,10 +74,7 @@ function MemberSelect({
         placeholder={t('register.signIn.workerPlaceholder')}
         hint={t('register.signIn.workerHint')}
         error={fieldState.error?.message}
-        value={
-          members.find(member => member.userId === field.value)?.fullName ??
-          null
-        }
+        value={field.value?.fullName ?? null}
         isOpen={picker.isOpen}
         onPress={picker.open}
       />
@@ -93,8 +88,10 @@ function MemberSelect({
           label: member.fullName,
           description: joinDetails(member.company, member.trade),
         }))}
-        selectedValue={field.value}
-        onSelect={field.onChange}
+        selectedValue={field.value?.userId ?? null}
+        onSelect={userId =>
+          field.onChange(members.find(member => member.userId === userId))
+        }
       />
     </>
   );

@@ -1,51 +1,35 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   FooterHint,
-  FormTextField,
-  InlineError,
   Screen,
   ScreenHeader,
   SegmentedControl,
-  useShowToast,
 } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
-import { limits } from '../../../services/api/limits.generated';
 import { attendeeKinds } from '../../../services/register/attendeeSchema';
 import { formatTime } from '../../../utils/time';
 import { DiscardEditsGuard } from '../../common/DiscardEditsGuard';
 import { withSite, type SiteScreenProps } from '../../common/withSite';
 import { MemberField } from './MemberField';
+import { ReasonField } from './ReasonField';
 import { useAttendeeForm } from './useAttendeeForm';
 import { VisitorFields } from './VisitorFields';
 
 export const SignInAttendeeScreen = withSite(function SignInAttendee({
   site,
-  navigation,
 }: SiteScreenProps<'SignInAttendee'>) {
   const { t } = useTranslation();
-  const showToast = useShowToast();
   const time = formatTime(useNow(), site.timeZone);
-  const { form, signIn, submit } = useAttendeeForm(site.id);
+  const { form, submit, isSaving, hasUnsavedEdits } = useAttendeeForm(site);
   const kind = form.watch('kind');
-  const signedInName = signIn.data?.fullName;
-
-  // The screen can be left only after the guard below has rendered as inactive.
-  useEffect(() => {
-    if (signedInName) {
-      showToast(t('register.signIn.done', { name: signedInName }));
-      navigation.goBack();
-    }
-  }, [signedInName, navigation, showToast, t]);
 
   const footer = (
     <>
-      <InlineError message={form.formState.errors.root?.message} />
       <FooterHint text={t(`register.signIn.${kind}Hint`, { time })} />
       <Button
         label={t(`register.signIn.${kind}Submit`)}
-        isLoading={signIn.isPending}
+        isLoading={isSaving}
         onPress={submit}
       />
     </>
@@ -70,15 +54,8 @@ export const SignInAttendeeScreen = withSite(function SignInAttendee({
       ) : (
         <MemberField siteId={site.id} control={form.control} />
       )}
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label={t('register.signIn.reason')}
-        characterLimit={limits.reasonLength}
-      />
-      <DiscardEditsGuard
-        hasUnsavedEdits={form.formState.isDirty && !signedInName}
-      />
+      <ReasonField presets={site.reasonPresets} control={form.control} />
+      <DiscardEditsGuard hasUnsavedEdits={hasUnsavedEdits} />
     </Screen>
   );
 });

@@ -1,55 +1,54 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '../../../components';
+import { useStackNavigation } from '../../../navigation/routes';
 import { createMobileInput } from '../../../services/auth/contacts';
-import { showFormError } from '../../../services/forms/showFormError';
 import {
   attendeeSchema,
-  toAttendee,
+  getAttendee,
   type AttendeeValues,
 } from '../../../services/register/attendeeSchema';
-import { buildBoardQuery } from '../../../services/register/boardQueries';
+import { signInAttendee } from '../../../services/register/attendeeSignIns';
 import { useSession } from '../../../services/session/SessionContext';
-import { createRecordId } from '../../../utils/ids';
-import { toIsoString } from '../../../utils/time';
+import type { Site } from '../../../services/sites/siteQueries';
 
-export function useAttendeeForm(siteId: string) {
-  const { api, device, queryClient } = useSession();
-  // One id for the form makes a retry after a lost response a replay.
-  const [id] = useState(createRecordId);
+export function useAttendeeForm(site: Site) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const navigation = useStackNavigation();
+  const showToast = useShowToast();
   const form = useForm<AttendeeValues>({
     resolver: yupResolver(attendeeSchema),
     defaultValues: {
       kind: 'visitor',
       fullName: '',
       company: '',
-      mobile: createMobileInput(null, device.locale.getRegion()),
-      userId: '',
+      mobile: createMobileInput(null, session.device.locale.getRegion()),
+      member: null,
       reason: '',
     },
   });
-  const signIn = useMutation({
-    mutationFn(values: AttendeeValues) {
-      const now = toIsoString(device.clock.now());
-      return api.post('/attendance', {
-        body: {
-          id,
-          siteId,
-          reason: values.reason,
-          attendee: toAttendee(values),
-          arrivedAt: now,
-          sentAt: now,
-        },
-      });
-    },
-    onSuccess: () =>
-      void queryClient.invalidateQueries(buildBoardQuery(api, siteId)),
-    onError: error => showFormError(form, error),
+  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+
+  // The screen can be left only after its guard has rendered with no unsaved edits.
+  useEffect(() => {
+    if (isSubmitSuccessful) {
+      navigation.goBack();
+    }
+  }, [isSubmitSuccessful, navigation]);
+
+  const submit = form.handleSubmit(values => {
+    const attendee = getAttendee(values);
+    signInAttendee(session, site, attendee, values.reason);
+    showToast(t('register.signIn.done', { name: attendee.fullName }));
   });
+
   return {
     form,
-    signIn,
-    submit: form.handleSubmit(values => signIn.mutate(values)),
+    submit,
+    isSaving: isSubmitting || isSubmitSuccessful,
+    hasUnsavedEdits: isDirty && !isSubmitSuccessful,
   };
 }

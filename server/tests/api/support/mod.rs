@@ -9,6 +9,7 @@ pub mod documents;
 pub mod files;
 pub mod inductions;
 pub mod people;
+pub mod register;
 pub mod reports;
 pub mod sites;
 

@@ -3,6 +3,8 @@ use std::path::PathBuf;
 
 use anyhow::Context;
 use clap::{Args, Parser};
+use diesel::connection::SimpleConnection;
+use diesel::{Connection, SqliteConnection};
 use serde_json::json;
 use tallygate_dev::clock::FakeClock;
 use tallygate_dev::control::start_control_server;
@@ -18,6 +20,8 @@ static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 enum Command {
     /// Serve the API and the dev page, then print their addresses as one line of JSON
     Serve(ServeArguments),
+    /// Run the SQL script on standard input; the benchmarks seed their databases with it
+    ExecuteSql { database_path: String },
     #[command(hide = true)]
     Render,
 }
@@ -40,6 +44,7 @@ struct ServeArguments {
 fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(arguments) => serve(arguments),
+        Command::ExecuteSql { database_path } => execute_sql(&database_path),
         Command::Render => rendering::run_job_from_stdin(),
     }
 }
@@ -68,6 +73,11 @@ async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
         json!({ "apiUrl": dev_server.url, "controlUrl": control_url })
     );
     Ok(start_control_server(dev_server, control_listener)?.await?)
+}
+
+fn execute_sql(database_path: &str) -> anyhow::Result<()> {
+    let script = std::io::read_to_string(std::io::stdin())?;
+    Ok(SqliteConnection::establish(database_path)?.batch_execute(&script)?)
 }
 
 fn bind_listener(address: SocketAddr) -> anyhow::Result<TcpListener> {

@@ -1,7 +1,7 @@
 #import "layout.typ": colors, data, mark, secondary
 
 #set document(title: "Gate poster: " + data.site-name, author: "Tallygate")
-#set page(paper: "a4", margin: (x: 14mm, top: 16mm, bottom: 12mm))
+#set page(paper: "a4", margin: (x: 14mm, top: 14mm, bottom: 12mm))
 #set text(font: "Noto Sans", fill: colors.text)
 #set par(leading: 0.5em)
 
@@ -59,7 +59,7 @@
 
 #grid(
   columns: 1fr,
-  rows: (16mm, 21mm, auto, 18mm, 1fr, 15mm, 17mm),
+  rows: (18mm, 21mm, auto, 18mm, 1fr, 15mm, 17mm),
   align: center + horizon,
   align(top, text(size: 42pt, weight: "bold", tracking: -1pt)[Sign in before you enter]),
   fitted-site-heading,

@@ -6,6 +6,7 @@ import type { Site } from '../../services/sites/siteQueries';
 import { useSiteOverviews } from '../../services/sites/useSiteOverviews';
 import { SiteStatusBadges } from '../sites/SiteStatus';
 import { ArchivedSites } from './ArchivedSites';
+import { LastDepartureCard } from './LastDepartureCard';
 import { ManagedSiteRow } from './ManagedSiteRow';
 import { SiteRow } from './SiteRow';
 import { TotalHeadcountCard } from './TotalHeadcountCard';
@@ -19,7 +20,9 @@ export function SiteSections({ sites }: { sites: Site[] }) {
   const overviews = useSiteOverviews(managedSites);
   return (
     <>
-      {managedSites.length > 0 && (
+      {managedSites.length === 0 ? (
+        <LastDepartureCard />
+      ) : (
         <>
           <TotalHeadcountCard overviews={overviews} />
           <SectionTitle

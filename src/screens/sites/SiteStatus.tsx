@@ -34,11 +34,17 @@ export function useSiteStatusText(site: Site): string {
   );
 }
 
-export function SiteAccessBadge({ access }: { access: SiteAccess }) {
+export function SiteAccessBadge({
+  access,
+  tone = tonesByAccess[access],
+}: {
+  access: SiteAccess;
+  tone?: Tone;
+}) {
   const { t } = useTranslation();
   return (
     <Badge
-      tone={tonesByAccess[access]}
+      tone={tone}
       icon={access === 'inducted' ? ShieldCheck : undefined}
       label={t(`sites.access.${access}.label`)}
     />

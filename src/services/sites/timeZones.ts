@@ -1,11 +1,14 @@
 import moment from 'moment-timezone';
 
-/** The IANA names of the zones that countries use, with those of `region` first. */
-export function listTimeZones(region: string): string[] {
-  const listZonesOfCountry = (country: string) =>
-    moment.tz.zonesForCountry(country) ?? [];
-  const allZones = moment.tz.countries().flatMap(listZonesOfCountry).sort();
-  return [...new Set([...listZonesOfCountry(region), ...allZones])];
+/** The IANA zones that countries use: `localZone`, then the others of its area, then the rest. */
+export function listTimeZones(localZone: string): string[] {
+  const zones = moment.tz
+    .countries()
+    .flatMap(country => moment.tz.zonesForCountry(country))
+    .sort();
+  const localArea = getTimeZoneArea(localZone);
+  const nearbyZones = zones.filter(zone => getTimeZoneArea(zone) === localArea);
+  return [...new Set([localZone, ...nearbyZones, ...zones])];
 }
 
 /** `America/Los_Angeles` gives `Los Angeles`. */
@@ -15,5 +18,5 @@ export function getTimeZoneCity(timeZone: string): string {
 
 /** `America/Los_Angeles` gives `America`. */
 export function getTimeZoneArea(timeZone: string): string {
-  return timeZone.slice(0, timeZone.indexOf('/'));
+  return timeZone.replace(/\/.*/, '');
 }

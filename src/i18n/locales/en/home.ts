@@ -6,6 +6,11 @@ export const home = {
     title: 'No sites yet.\nEnter a site code to start.',
     message: 'You’ll find it on the poster at the gate.',
   },
+  offSite: {
+    title: 'You’re off site',
+    hint: 'Sign in at the gate.',
+    lastDeparture: 'Last left {{time}}',
+  },
   plans: 'Plans',
   workerSites: 'Your sites',
   managedSites: 'Sites you manage',

@@ -56,7 +56,7 @@ export const sites = {
     requirements: 'Have these ready',
     safetyCard: 'Safety card',
     preparing: 'Saving the induction for use with no signal…',
-    prepared: 'Saved. You can finish this induction with no signal.',
+    prepared: 'Saved. You can induct with no signal.',
     preparationFailed:
       'Some of this induction isn’t saved yet, so it needs signal.',
   },
@@ -64,6 +64,7 @@ export const sites = {
     options: 'Site options',
     siteManager: 'Site manager',
     you: 'You',
+    openMyDays: 'See my days',
     archivedTitle: 'Archived',
     archivedMessage:
       'Nobody can induct or sign in. You can restore this site from its settings.',
@@ -180,7 +181,7 @@ export const sites = {
   },
   conflict: {
     title: 'Not saved yet',
-    subtitle: 'Another manager changed this site while you were editing:',
+    subtitle: 'Another manager changed this site first:',
     message:
       'The form now has their changes and yours. Where you both changed the same thing, it shows yours. Check it, then save again.',
     emptyValue: 'None',
@@ -201,7 +202,7 @@ export const sites = {
   },
   archive: {
     action: 'Archive site',
-    hint: 'Stops sign-ins and keeps the history',
+    hint: 'Closes it and keeps the history',
     title: 'Archive this site?',
     message:
       'Its code will answer “Site closed”, and nobody can induct or sign in. Anyone still on site can sign off. The history stays readable, and you can restore the site at any time.',

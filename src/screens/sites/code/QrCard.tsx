@@ -3,16 +3,18 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Column, StatusCard, Typography } from '../../../components';
 import { useDevice } from '../../../device';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import type { ManagedSite } from '../../../services/sites/siteGroups';
 import { buildSiteLink } from '../../../services/sites/siteLinks';
 import { createThemedStyles, radii, spacing, useColors } from '../../../themes';
 
-const QR_SIZE = 168;
+const QR_SIZES = { regular: 168, compact: 128 };
 
 export function QrCard({ site }: { site: ManagedSite }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { ink, paper } = useColors();
+  const qrSize = useIsCompactLayout() ? QR_SIZES.compact : QR_SIZES.regular;
   const { code } = site.settings;
   const link = buildSiteLink(useDevice().config.apiUrl, code);
   // A screen reader would otherwise pronounce the code as a word.
@@ -39,7 +41,7 @@ export function QrCard({ site }: { site: ManagedSite }) {
       >
         <QRCode
           value={link}
-          size={QR_SIZE}
+          size={qrSize}
           color={ink}
           backgroundColor={paper}
         />
@@ -60,7 +62,7 @@ export function QrCard({ site }: { site: ManagedSite }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { gap: spacing.xl, paddingHorizontal: spacing.md },
+  card: { gap: spacing.lg, paddingHorizontal: spacing.md },
   paper: {
     alignSelf: 'center',
     padding: spacing.xxl,

@@ -10,7 +10,10 @@ export function OffSiteCard({ site }: { site: Site }) {
   return (
     <StatusCard>
       <Row>
-        <SiteAccessBadge access={access} />
+        <SiteAccessBadge
+          access={access}
+          tone={access === 'inducted' ? 'primary' : undefined}
+        />
       </Row>
       <Column>
         <Typography variant="display" color="textInverse">

@@ -19,6 +19,7 @@ import { SiteUpdatesPrompt } from '../../induction/SiteUpdatesPrompt';
 import { NoticesRow } from '../../notices/NoticesRow';
 import { useRefreshSites } from '../useRefreshSites';
 import { useSignOffSheet } from '../useSignOffSheet';
+import { BlockedState } from './BlockedState';
 import { HideSiteSheet } from './HideSiteSheet';
 import { ManagerContacts } from './ManagerContacts';
 import { OffSiteCard } from './OffSiteCard';
@@ -31,6 +32,8 @@ export function WorkerSiteDetail({ site }: { site: Site }) {
   const optionsSheet = useDisclosure();
   const { signOffSheet, openSignOffSheet } = useSignOffSheet();
   const action = useSiteAction(site, openSignOffSheet);
+  const { isBlocked, inductionId } = site.membership;
+  const isOnSite = openAttendance?.siteId === site.id;
 
   const header = (
     <ScreenHeader
@@ -45,27 +48,31 @@ export function WorkerSiteDetail({ site }: { site: Site }) {
       }
     />
   );
+  const footer = action ? (
+    <Button {...action} />
+  ) : (
+    <Button
+      variant="secondary"
+      label={t('sites.hide.action')}
+      onPress={optionsSheet.open}
+    />
+  );
   return (
-    <Screen
-      header={header}
-      footer={action && <Button {...action} />}
-      onRefresh={refreshSite}
-    >
-      {openAttendance?.siteId === site.id ? (
-        <OnSiteCard attendance={openAttendance} />
-      ) : (
-        <OffSiteCard site={site} />
-      )}
+    <Screen header={header} footer={footer} onRefresh={refreshSite}>
+      {isOnSite && <OnSiteCard attendance={openAttendance} />}
+      {!isOnSite && !isBlocked && <OffSiteCard site={site} />}
       <UnsentSignInBanner siteId={site.id} />
       <InductionUploadBanner site={site} />
-      {!site.membership.isBlocked && (
+      {isBlocked ? (
+        <BlockedState />
+      ) : (
         <>
           <SiteUpdatesPrompt site={site} />
           <ListCard>
             <PlansRow site={site} />
             <SafetyDocumentsRow site={site} />
             <NoticesRow site={site} />
-            {site.membership.inductionId && <MyInductionRow site={site} />}
+            {inductionId && <MyInductionRow site={site} />}
           </ListCard>
           <ManagerContacts managers={site.managers} />
         </>

@@ -18,7 +18,7 @@ export function TimeZoneField({ control }: { control: Control<SiteValues> }) {
   const sheet = useDisclosure();
   const options = useMemo(
     () =>
-      listTimeZones(locale.getRegion()).map(timeZone => ({
+      listTimeZones(locale.getTimeZone()).map(timeZone => ({
         value: timeZone,
         label: getTimeZoneCity(timeZone),
         description: getTimeZoneArea(timeZone),

@@ -68,7 +68,8 @@ export const sites = {
     archivedTitle: 'Archived',
     archivedMessage:
       'Nobody can induct or sign in. You can restore this site from its settings.',
-    openHistory: 'Open history',
+    openRollCalls: 'Roll calls',
+    openHistory: 'History',
     missingReportAddress:
       'Induction reports are waiting: this site has no report address.',
     addReportAddress: 'Add address',

@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Column, StatusCard, Typography } from '../../../components';
+import {
+  Button,
+  Column,
+  Row,
+  StatusCard,
+  Typography,
+} from '../../../components';
 import { useStackNavigation } from '../../../navigation/routes';
 
 export function ArchivedSiteCard({ siteId }: { siteId: string }) {
@@ -15,14 +21,24 @@ export function ArchivedSiteCard({ siteId }: { siteId: string }) {
           {t('sites.detail.archivedMessage')}
         </Typography>
       </Column>
-      <Button
-        variant="inversePrimary"
-        size="medium"
-        label={t('sites.detail.openHistory')}
-        onPress={() =>
-          navigation.navigate('Register', { siteId, tab: 'history' })
-        }
-      />
+      <Row gap="md">
+        <Button
+          fillsRow
+          variant="inverseSecondary"
+          size="medium"
+          label={t('sites.detail.openRollCalls')}
+          onPress={() => navigation.navigate('RollCall', { siteId })}
+        />
+        <Button
+          fillsRow
+          variant="inversePrimary"
+          size="medium"
+          label={t('sites.detail.openHistory')}
+          onPress={() =>
+            navigation.navigate('Register', { siteId, tab: 'history' })
+          }
+        />
+      </Row>
     </StatusCard>
   );
 }

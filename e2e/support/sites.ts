@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { getButton, getTextField } from './phone';
+import { captureScreen } from './captureScreen';
+import { getButton, getText, getTextField } from './phone';
 
 /** Opens a site from Home. */
 export async function openSite(page: Page, siteName = 'Lot 4 Build') {
@@ -20,4 +21,16 @@ export async function fillNewSite(page: Page) {
 
 export function getSheetButton(page: Page, name: string) {
   return page.getByRole('dialog').getByRole('button', { name, exact: true });
+}
+
+/** Waits for `text`, scrolls to it, and captures the screen. */
+export async function captureAtText(
+  page: Page,
+  text: string | RegExp,
+  screenName: string,
+) {
+  await getText(page, text)
+    .first()
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, screenName);
 }

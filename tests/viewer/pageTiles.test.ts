@@ -51,7 +51,7 @@ it('keeps a detail that is still partly in view', () => {
 });
 
 it.each([
-  ['out of view', { x: 400 }],
+  ['beyond the margin', { x: 700 }],
   ['of another zoom', { zoom: 16 }],
 ])('frees a detail that is %s', (_description, overrides) => {
   const { tiles, detail } = createTiles();

@@ -139,5 +139,5 @@ test('a roll call with no saved list', async ({
   await getButton(page, 'Add someone').click();
   await getTextField(page, 'Name').fill('Dana Cole');
   await getButton(page, 'Add as safe').click();
-  await captureScreen(page, 'roll-call-all-safe');
+  await captureScreen(page, 'roll-call-added-without-list');
 });

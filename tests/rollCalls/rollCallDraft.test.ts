@@ -71,9 +71,9 @@ it('leaves mobile numbers and user ids out of the finished record', () => {
   expect(people).toEqual([
     {
       fullName: 'Ana',
-      company: 'Ridge Roofing',
+      company: 'Brightline Electrical',
       kind: 'member',
-      arrivedAt: '2027-01-13T20:02:00Z',
+      arrivedAt: '2027-01-14T07:02:00+11:00',
       isNoLongerListed: false,
       markedSafeAt: null,
     },

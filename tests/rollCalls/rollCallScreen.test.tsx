@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildManagedSite } from '../../dev/builders/sites';
+import { installFakeWebSocket } from '../../dev/testing/fakeWebSocket';
 import { ApiError } from '../../src/services/api/errors';
 import {
   advanceTime,
@@ -12,7 +13,7 @@ let api;
 let device;
 
 beforeEach(async () => {
-  globalThis.WebSocket = jest.fn(() => ({ close: jest.fn() }));
+  installFakeWebSocket();
   ({ api, device } = await createLoggedInPhone({
     sites: [buildManagedSite()],
   }));

@@ -4,35 +4,37 @@ use std::time::Duration;
 
 use actix_web::web::Data;
 
+use crate::accounts::service::purge_expired_credentials;
+use crate::attendance::auto_close::close_overdue_attendance;
 use crate::documents::thumbnails::render_pending_thumbnails;
 use crate::error::ApiResult;
+use crate::http::client_limit::purge_idle_clients;
+use crate::media::service::purge_unattached_media;
 use crate::reports::delivery::start_due_deliveries;
+use crate::retention::service::{purge_expired_records, purge_orphaned_files};
 use crate::state::AppState;
 
-const HOUR: Duration = Duration::from_secs(3600);
+const SECOND: Duration = Duration::from_secs(1);
+const MINUTE: Duration = Duration::from_mins(1);
+const HOUR: Duration = Duration::from_hours(1);
+const DAY: Duration = Duration::from_hours(24);
 
 /// Starts every job. The first pass runs at once, which catches up after downtime.
 pub fn spawn_jobs(state: &Data<AppState>) {
-    spawn_job(state, HOUR, crate::media::service::purge_unattached_media);
-    spawn_job(
-        state,
-        Duration::from_secs(60),
-        crate::attendance::auto_close::close_overdue_attendance,
-    );
-    spawn_job(state, Duration::from_secs(1), render_pending_thumbnails);
     spawn_report_job(state);
-    spawn_job(state, HOUR, crate::http::client_limit::purge_idle_clients);
-    spawn_job(
-        state,
-        HOUR,
-        crate::accounts::service::purge_expired_credentials,
-    );
+    spawn_job(state, SECOND, render_pending_thumbnails);
+    spawn_job(state, MINUTE, close_overdue_attendance);
+    spawn_job(state, HOUR, purge_expired_credentials);
+    spawn_job(state, HOUR, purge_idle_clients);
+    spawn_job(state, HOUR, purge_unattached_media);
+    spawn_job(state, DAY, purge_expired_records);
+    spawn_job(state, DAY, purge_orphaned_files);
 }
 
 /// A delivery outlives the pass that starts it, so this job needs its own handle to the state.
 fn spawn_report_job(state: &Data<AppState>) {
     let owned_state = state.clone();
-    spawn_job(state, Duration::from_secs(1), async move |_: &AppState| {
+    spawn_job(state, SECOND, async move |_: &AppState| {
         start_due_deliveries(&owned_state).await.map(drop)
     });
 }

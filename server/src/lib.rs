@@ -1,6 +1,7 @@
 //! The Tallygate server. A binary builds an [`state::AppState`] from its clock, SMS sender and
 //! mail transport, then calls [`http::start_server`] and [`jobs::spawn_jobs`].
 
+pub mod account_deletion;
 pub mod accounts;
 pub mod attendance;
 pub mod backup;
@@ -27,9 +28,10 @@ pub mod rate_limits;
 pub mod reminders;
 pub mod rendering;
 pub mod reports;
+pub mod retention;
 pub mod revisions;
-pub mod search;
 pub mod roll_calls;
+pub mod search;
 pub mod sites;
 pub mod state;
 pub mod telemetry;

@@ -31,6 +31,7 @@ CREATE TABLE attendance (
 CREATE UNIQUE INDEX open_attendance_by_user ON attendance (user_id) WHERE status = 'on_site' AND voided_at IS NULL;
 CREATE INDEX open_attendance_by_site ON attendance (site_id) WHERE status = 'on_site' AND voided_at IS NULL;
 CREATE INDEX attendance_by_site ON attendance (site_id, arrived_at);
+CREATE INDEX attendance_by_visitor_mobile ON attendance (visitor_mobile) WHERE visitor_mobile IS NOT NULL;
 CREATE INDEX attendance_by_user ON attendance (user_id, arrived_at);
 
 -- The id of an event from the outbox is the client's, which makes a replay detectable.

@@ -23,8 +23,14 @@ pub struct UserRow {
 impl UserRow {
     /// An account that has logged in with `contact` and has no profile yet.
     pub fn new(contact: Contact, now: UtcInstant) -> Self {
-        let mut user = Self {
-            id: Id::generate(),
+        let mut user = Self::blank(Id::generate(), now);
+        user.set_verified_contact(contact);
+        user
+    }
+
+    pub fn blank(id: Id, created_at: UtcInstant) -> Self {
+        Self {
+            id,
             full_name: String::new(),
             company: String::new(),
             trade: String::new(),
@@ -32,11 +38,9 @@ impl UserRow {
             is_mobile_verified: false,
             email: None,
             is_email_verified: false,
-            created_at: now,
+            created_at,
             deleted_at: None,
-        };
-        user.set_verified_contact(contact);
-        user
+        }
     }
 
     pub fn set_verified_contact(&mut self, contact: Contact) {

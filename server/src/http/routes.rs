@@ -20,6 +20,7 @@ fn configure_public_routes(config: &mut ServiceConfig) {
 }
 
 fn configure_authenticated_routes(config: &mut ServiceConfig) {
+    config.configure(crate::account_deletion::routes::configure_routes);
     config.configure(crate::accounts::routes::configure_routes);
     config.configure(crate::attendance::routes::configure_routes);
     config.configure(crate::board::routes::configure_routes);

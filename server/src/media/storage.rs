@@ -1,3 +1,4 @@
+use std::collections::HashSet;
 use std::fs::{self, File, TryLockError};
 use std::io;
 use std::path::{Path, PathBuf};
@@ -35,6 +36,14 @@ impl MediaStorage {
 
     pub fn get_file_path(&self, media_id: Id) -> PathBuf {
         self.media_directory.join(media_id.to_string())
+    }
+
+    pub fn list_file_ids(&self) -> io::Result<HashSet<Id>> {
+        let mut media_ids = HashSet::new();
+        for entry in fs::read_dir(&self.media_directory)? {
+            media_ids.extend(entry?.file_name().to_string_lossy().parse::<Id>());
+        }
+        Ok(media_ids)
     }
 
     pub fn temporary_directory(&self) -> &Path {

@@ -4,7 +4,9 @@
 
 mod support;
 
+mod account_deletion;
 mod attendance;
+mod authorization;
 mod backups;
 mod card_photos;
 mod client_limits;
@@ -13,6 +15,10 @@ mod gate_poster;
 mod induction_requirements;
 mod documents;
 mod image_normalization;
+mod documents;
+mod gate_poster;
+mod image_normalization;
+mod induction_requirements;
 mod induction_submission;
 mod induction_validation;
 mod media;
@@ -27,6 +33,7 @@ mod report_detail;
 mod report_email;
 mod report_list;
 mod report_queue;
+mod retention;
 mod roll_calls;
 mod saved_cards;
 mod site_creation;

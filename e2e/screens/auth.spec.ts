@@ -38,4 +38,12 @@ test('one-time code and Profile setup', async ({ openApp, backend }) => {
 
   await getButton(page, 'Save').click();
   await captureScreen(page, 'auth-profile-setup-invalid');
+
+  await getTextField(page, 'Full name').fill('Mia Tran');
+  await getTextField(page, 'Company').fill('Brightline Electrical');
+  await getTextField(page, 'Trade').fill('Electrician');
+  await getTextField(page, /^E-mail/).fill('mia@example.com');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Skip for now')).toBeVisible();
+  await captureScreen(page, 'auth-verification-offer');
 });

@@ -4,6 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { ContactKind } from '../services/auth/contacts';
 import type { DocumentCategory } from '../services/documents/documentKinds';
 
 export type TabParams = {
@@ -21,7 +22,14 @@ export type StackParams = {
   LogInCode: { contact: string };
   ProfileLoading: undefined;
   ProfileSetup: undefined;
+  VerificationOffer: { contact: string };
   Settings: undefined;
+  EditProfile: undefined;
+  ChangeContact: { kind: ContactKind };
+  ContactCode: { contact: string };
+  Privacy: undefined;
+  DeleteAccount: undefined;
+  DeleteAccountCode: { contact: string };
 
   // Sites
   EnterSiteCode: { code: string } | undefined;

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Screen, SegmentedControl } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
+import type { ContactKind } from '../../services/auth/contacts';
 import { useIsSmsAvailable } from '../../services/auth/loginHooks';
 import { ContactField } from './ContactField';
 import { LogInHero } from './LogInHero';
-import { useContactForm, type ContactKind } from './useContactForm';
+import { useContactForm } from './useContactForm';
 
 export function LogInScreen({ navigation }: ScreenProps<'LogIn'>) {
   const { t } = useTranslation();

@@ -6,18 +6,29 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components';
+import { verificationOfferKey } from '../../services/profile/contactVerification';
 import { useSession } from '../../services/session/SessionContext';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
-  const { logOut } = useSession();
+  const { cacheStore, logOut } = useSession();
   const { form, isSaving, submit } = useProfileForm();
+
+  function saveProfile() {
+    cacheStore.set(verificationOfferKey, true);
+    submit();
+  }
+
   const footer = (
     <>
       <InlineError message={form.formState.errors.root?.message} />
-      <Button label={t('common.save')} isLoading={isSaving} onPress={submit} />
+      <Button
+        label={t('common.save')}
+        isLoading={isSaving}
+        onPress={saveProfile}
+      />
     </>
   );
   return (

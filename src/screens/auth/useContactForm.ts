@@ -8,11 +8,10 @@ import {
   emailSchema,
   mobileSchema,
   toE164,
+  type ContactKind,
   type MobileInput,
 } from '../../services/auth/contacts';
 import { useSendCode } from '../../services/auth/loginHooks';
-
-export type ContactKind = 'mobile' | 'email';
 
 export type ContactForm = ReturnType<typeof useContactForm>;
 

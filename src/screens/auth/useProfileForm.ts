@@ -9,7 +9,7 @@ import {
 } from '../../services/profile/profileHooks';
 import { profileSchema } from '../../services/profile/profileSchema';
 
-export function useProfileForm(onSaved?: () => void) {
+export function useProfileForm() {
   const { locale } = useDevice();
   const { fullName, company, trade, mobile, email } = useProfile();
   const updateProfile = useUpdateProfile();
@@ -27,9 +27,14 @@ export function useProfileForm(onSaved?: () => void) {
   const submit = form.handleSubmit(values =>
     updateProfile.mutate(
       { ...values, mobile: toE164(values.mobile) },
-      { onSuccess: onSaved, onError: error => showFormError(form, error) },
+      { onError: error => showFormError(form, error) },
     ),
   );
 
-  return { form, isSaving: updateProfile.isPending, submit: () => submit() };
+  return {
+    form,
+    isSaving: updateProfile.isPending,
+    isSaved: updateProfile.isSuccess,
+    submit: () => submit(),
+  };
 }

@@ -10,6 +10,8 @@ import { i18n } from '../../i18n';
 const DEFAULT_COUNTRY = 'AU';
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 
+export type ContactKind = 'mobile' | 'email';
+
 /** A mobile number as it is being typed. */
 export interface MobileInput {
   country: CountryCode;

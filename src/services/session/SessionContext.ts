@@ -9,6 +9,8 @@ export interface Session extends UserServices {
   start(): () => void;
   /** Clears the user's tokens, read caches and downloads. Unsent work stays for their next log-in. */
   logOut(): Promise<void>;
+  /** Removes what `logOut` keeps, for an account that no longer exists. */
+  eraseUnsentWork(): Promise<void>;
 }
 
 export const [SessionContext, useSession] =

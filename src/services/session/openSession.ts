@@ -94,7 +94,12 @@ export async function openSession(
     ]);
   }
 
-  return { ...services, outbox, start, logOut };
+  function eraseUnsentWork() {
+    durableStorage.clear();
+    return files.remove(directories.durable);
+  }
+
+  return { ...services, outbox, start, logOut, eraseUnsentWork };
 }
 
 function getUserDirectories(userId: string): UserServices['directories'] {

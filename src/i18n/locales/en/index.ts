@@ -13,5 +13,6 @@ export { register } from './register';
 export { rollCalls } from './rollCalls';
 export { notices } from './notices';
 export { sites } from './sites';
+export { settings } from './settings';
 export { time } from './time';
 export { viewer } from './viewer';

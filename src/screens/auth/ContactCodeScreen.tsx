@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { formatContact } from '../../services/auth/contacts';
+import { useVerifyContact } from '../../services/profile/contactVerification';
+import { OneTimeCodeForm } from './OneTimeCodeForm';
+
+export function ContactCodeScreen({
+  navigation,
+  route,
+}: ScreenProps<'ContactCode'>) {
+  const { t } = useTranslation();
+  const { contact } = route.params;
+  const showToast = useShowToast();
+  const verifyContact = useVerifyContact(() => {
+    showToast(
+      t('settings.contact.verified', { contact: formatContact(contact) }),
+    );
+    navigation.goBack();
+  });
+  return (
+    <OneTimeCodeForm
+      contact={contact}
+      submitLabel={t('settings.contact.verify')}
+      mutation={verifyContact}
+    />
+  );
+}

@@ -1,3 +1,5 @@
+use diesel::RunQueryDsl;
+
 use super::*;
 
 #[actix_web::test]
@@ -159,4 +161,18 @@ async fn voided_record_cannot_be_corrected() {
         .await;
 
     assert_error(&response, StatusCode::CONFLICT, "attendance_voided");
+}
+
+#[actix_web::test]
+async fn database_refuses_to_edit_an_event() {
+    let (app, _site, _worker, _id) = spawn_with_open_attendance().await;
+    let update = diesel::sql_query("UPDATE attendance_events SET note = 'edited'");
+
+    let result = app
+        .state
+        .db
+        .write(|connection| Ok(update.execute(connection)?))
+        .await;
+
+    assert!(format!("{result:?}").contains("attendance_events rows are immutable"));
 }

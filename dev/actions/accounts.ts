@@ -23,14 +23,22 @@ export async function createUser(
   profile: Schemas['UpdateProfileRequest'],
 ): Promise<ApiUser> {
   const login = await createLogin(backend, profile.mobile);
+  return createUserFromLogin(backend.apiUrl, login, profile);
+}
+
+export async function createUserFromLogin(
+  apiUrl: string,
+  login: Schemas['Login'],
+  profile: Schemas['UpdateProfileRequest'],
+): Promise<ApiUser> {
   const tokens = new TokenManager({
     userId: login.user.id,
     secureStorage: createSecureStorage(createMemoryStore()),
     clock: Date,
-    publicApi: createApiClient(backend.apiUrl),
+    publicApi: createApiClient(apiUrl),
   });
   await tokens.saveTokens(login.tokens);
-  const api = createApiClient(backend.apiUrl, tokens.authorize);
+  const api = createApiClient(apiUrl, tokens.authorize);
   await api.put('/me', { body: profile });
 
   function uploadMedia(mediaId: string, content: Uint8Array) {
@@ -38,7 +46,7 @@ export async function createUser(
       const form = new FormData();
       form.append('file', new Blob([new Uint8Array(content)]));
       const { status, data } = await axios.post<unknown>(
-        `${backend.apiUrl}/media?id=${mediaId}`,
+        `${apiUrl}/media?id=${mediaId}`,
         form,
         { headers, validateStatus: null },
       );

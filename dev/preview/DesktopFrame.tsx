@@ -1,13 +1,19 @@
+import { useAsyncValue } from '../../src/hooks/useAsyncValue';
 import { formatContact } from '../../src/services/auth/contacts';
 import {
   isSwitchOn,
   setSwitch,
   type SwitchName,
 } from '../device/browser/previewSettings';
+import { listSampleSiteCodes } from '../sampleData/listSampleSiteCodes';
 import { testLogins } from '../testLogins';
+
+const loadSiteCodes = () =>
+  listSampleSiteCodes({ apiUrl: '/api', controlUrl: '/inbox' });
 
 /** On a wide window: the app in a phone-sized frame, beside the test logins and the dev inbox. */
 export function DesktopFrame() {
+  const siteCodes = useAsyncValue(loadSiteCodes);
   return (
     <div className="desktop">
       <iframe className="phone" title="Tallygate" src={window.location.href} />
@@ -17,6 +23,14 @@ export function DesktopFrame() {
           {Object.values(testLogins).map(({ description, mobile }) => (
             <li key={mobile}>
               <code>{formatContact(mobile)}</code> {description}
+            </li>
+          ))}
+        </ul>
+        <h2>Site codes</h2>
+        <ul>
+          {siteCodes?.map(({ code, name }) => (
+            <li key={code}>
+              <code>{code}</code> {name}
             </li>
           ))}
         </ul>

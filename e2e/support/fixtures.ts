@@ -16,16 +16,6 @@ const START_TIME = '2027-01-14T14:41:00+11:00';
 const PREVIEW_ONLY_ERROR =
   /^(Failed to load resource|WebSocket connection to|BackHandler is not supported)/;
 
-/** Runs in the page. Unlike Playwright's clock, it leaves timers real and follows a reload. */
-function applyClockOffset() {
-  if (window.parent === window && location.protocol === 'http:') {
-    const getSystemTime = Date.now;
-    Date.now = () =>
-      getSystemTime() +
-      Number(document.cookie.match(/clockOffsetMs=(-?\d+)/)[1]);
-  }
-}
-
 interface Fixtures {
   /** A real server with an empty database, for this test alone. */
   backend: Backend;
@@ -99,7 +89,6 @@ export const test = base.extend<Fixtures>({
       );
       await setPhoneSetting(page, 'notch', 1);
       await setPhoneSetting(page, 'clockOffsetMs', clock.now() - Date.now());
-      await page.addInitScript(applyClockOffset);
       await page.goto(previewUrl);
       if (user) {
         await logIn(page, backend, user.mobile);

@@ -4,8 +4,15 @@ export type SwitchName = 'offline' | 'cameraDenied' | 'notch';
 
 export const SETTINGS_CHANGE_EVENT = 'previewsettingschange';
 
+export function readSetting(name: SwitchName | 'clockOffsetMs'): number {
+  const cookie = document.cookie
+    .split('; ')
+    .find(pair => pair.startsWith(`${name}=`));
+  return Number(cookie?.split('=')[1] ?? 0);
+}
+
 export function isSwitchOn(name: SwitchName): boolean {
-  return document.cookie.split('; ').includes(`${name}=1`);
+  return readSetting(name) === 1;
 }
 
 export function setSwitch(name: SwitchName, isOn: boolean): void {

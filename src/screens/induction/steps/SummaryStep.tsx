@@ -58,7 +58,7 @@ export function SummaryStep() {
           leading={<Avatar name={fullName} tone="success" />}
           title={fullName}
           subtitle={joinDetails(company, trade)}
-          onPress={() => navigation.navigate('Settings')}
+          onPress={() => navigation.navigate('EditProfile')}
         />
       </ListCard>
       <AnswerList />

@@ -3,13 +3,13 @@ import {
   buildAttendance,
   buildOwnAttendancePage,
 } from '../../dev/builders/attendance';
+import { buildBoard, buildBoardEntry } from '../../dev/builders/register';
 import {
   buildManagedSite,
   buildMembership,
   buildSite,
 } from '../../dev/builders/sites';
 import { installFakeApi } from '../../dev/testing/fakeApi';
-import { buildBoardOf } from '../rollCalls/buildBoardOf';
 import {
   advanceTime,
   createLoggedInPhone,
@@ -21,7 +21,7 @@ const findSiteRow = () => screen.findByRole('button', { name: /Lot 4 Build/ });
 
 async function renderHome(
   sites,
-  { attendance = [], board = buildBoardOf() } = {},
+  { attendance = [], board = buildBoard() } = {},
 ) {
   const { api, device } = await createLoggedInPhone({ sites });
   api.respondTo('get', '/attendance', () => buildOwnAttendancePage(attendance));
@@ -48,14 +48,14 @@ it('tells an off-site worker when they last left', async () => {
 it('adds up the headcounts of the managed sites', async () => {
   const sites = [buildManagedSite(), buildManagedSite({ id: 'site-2' })];
 
-  await renderHome(sites, { board: buildBoardOf('Jack Moreau') });
+  await renderHome(sites, { board: buildBoard([buildBoardEntry()]) });
 
   expect(await screen.findByText('2 on site')).toBeVisible();
 });
 
 it('keeps a site’s headcount across an offline restart', async () => {
   const { device } = await renderHome([buildManagedSite()], {
-    board: buildBoardOf('Jack Moreau'),
+    board: buildBoard([buildBoardEntry()]),
   });
   await advanceTime(2000);
   screen.unmount();
@@ -68,8 +68,9 @@ it('keeps a site’s headcount across an offline restart', async () => {
 });
 
 it('flags people who have been on site for over 12 hours', async () => {
-  const board = buildBoardOf('Jack Moreau');
-  board.entries[0].effectiveArrivedAt = '2027-01-13T15:00:00Z';
+  const board = buildBoard([
+    buildBoardEntry({ arrivedAt: '2027-01-13T15:00:00Z' }),
+  ]);
 
   await renderHome([buildManagedSite()], { board });
 

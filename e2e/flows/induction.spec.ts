@@ -35,9 +35,7 @@ async function getInductionState(worker, siteId) {
 
 async function lookUpSiteAndGoOffline(page, code) {
   await enterSiteCode(page, code);
-  await expect(
-    getText(page, /You can finish this induction with no signal/),
-  ).toBeVisible();
+  await expect(getText(page, /You can induct with no signal/)).toBeVisible();
   await setAirplaneMode(page, true);
 }
 

@@ -16,6 +16,7 @@
 // A word that is wider than its column may break anywhere.
 #show regex("[^\\s\\u{200B}/-]{18,}"): word => word.text.clusters().join(sym.zws)
 #show table: set text(size: 8pt)
+#set table.cell(breakable: false)
 
 #let format-duration(duration-ms) = {
   let minutes = calc.quo(duration-ms, 60000)

@@ -168,7 +168,7 @@ fn build_notes(record: &Record, correction_numbers: impl Iterator<Item = usize>)
         .map(|number| number.to_string())
         .collect();
     if !numbers.is_empty() {
-        notes.push(format!("{CORRECTED_LABEL} ({})", numbers.join(", ")));
+        notes.push(format!("{CORRECTED_LABEL}\u{a0}({})", numbers.join(", ")));
     }
     notes.join(". ")
 }

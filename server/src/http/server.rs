@@ -17,13 +17,18 @@ use crate::state::AppState;
 /// An open WebSocket never finishes by itself, so shutdown waits only this long.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 5;
 
+/// With the standard library's 128, a burst of sign-ins overflows the queue and waits a second to retry.
+const LISTEN_BACKLOG: i32 = 4096;
+
 /// Once a WebSocket's send buffer is full its timers stop, so only the kernel can drop the client.
 #[cfg(target_os = "linux")]
 const TCP_USER_TIMEOUT: std::time::Duration = std::time::Duration::from_secs(60);
 
 pub fn start_server(state: Data<AppState>, listener: TcpListener) -> std::io::Result<Server> {
+    let socket = socket2::SockRef::from(&listener);
+    socket.listen(LISTEN_BACKLOG)?;
     #[cfg(target_os = "linux")]
-    socket2::SockRef::from(&listener).set_tcp_user_timeout(Some(TCP_USER_TIMEOUT))?;
+    socket.set_tcp_user_timeout(Some(TCP_USER_TIMEOUT))?;
     let worker_count = state.config.worker_count.get();
     let server = HttpServer::new(move || {
         App::new()

@@ -106,6 +106,38 @@ it('shows why a PDF of too many visits was refused', async () => {
   );
 });
 
+it('requests the next page with the cursor of the last', async () => {
+  const { api } = await openHistory();
+  api.respondTo('get', '/history', ({ query }) =>
+    query.cursor === 'cursor-1'
+      ? {
+          items: [
+            buildHistoryItem({ id: 'attendance-2', fullName: 'Ben Ito' }),
+          ],
+          nextCursor: null,
+        }
+      : { items: [buildHistoryItem()], nextCursor: 'cursor-1' },
+  );
+  await pressControl('button', '11 – 17 Jan 2027');
+
+  await pressControl('radio', 'This month');
+
+  expect(await screen.findByText('Ben Ito')).toBeOnTheScreen();
+});
+
+it('shows a correction on return from the visit', async () => {
+  const { api } = await openHistory();
+  await pressControl('button', /Mia Tran/);
+  api.respondTo('get', '/history', () => ({
+    items: [buildHistoryItem({ isCorrected: true })],
+    nextCursor: null,
+  }));
+
+  await pressControl('button', 'Back');
+
+  expect(await screen.findByText('Corrected')).toBeOnTheScreen();
+});
+
 it('mounts only the visible rows of 10,000', async () => {
   const items = Array.from({ length: 10_000 }, (_, index) =>
     buildHistoryItem({

@@ -3,7 +3,7 @@ import type { Board, BoardEntry } from './boardQueries';
 
 const OVERDUE_THRESHOLD_MS = 12 * HOUR_MS;
 
-export interface CompanyHeadcount {
+interface CompanyHeadcount {
   company: string;
   headcount: number;
 }

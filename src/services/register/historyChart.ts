@@ -14,7 +14,7 @@ const maxDayCountsByPeriod = [
   ['month', 366],
 ] as const;
 
-export interface ChartBucket extends DateRange {
+interface ChartBucket extends DateRange {
   attendanceCount: number;
 }
 

@@ -1,10 +1,7 @@
 import type { RequestOptions, Schemas } from '../api/types';
 import type { DateRange } from './dateRanges';
 
-export type HistoryParameters = RequestOptions<
-  'get',
-  '/history/summary'
->['query'];
+type HistoryParameters = RequestOptions<'get', '/history/summary'>['query'];
 export type StatusFilter = NonNullable<HistoryParameters['status']>;
 export type Person = Omit<Schemas['PersonTotals'], 'totals'>;
 

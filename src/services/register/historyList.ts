@@ -2,7 +2,7 @@ import type { CalendarDate } from '../../utils/time';
 import type { Schemas } from '../api/types';
 import type { HistoryItem } from './historyHooks';
 
-export type HistoryListEntry =
+type HistoryListEntry =
   | {
       kind: 'day';
       key: string;

@@ -16,6 +16,9 @@ export type ExportSubject =
   | ({ kind: 'register' } & HistoryFilter)
   | { kind: 'timesheet'; range: DateRange };
 
+/** A file name holds 255 bytes, which a whole name in a multi-byte script can exceed. */
+const MAX_FILE_SCOPE_LENGTH = 48;
+
 const mimeTypes: Record<ExportFormat, string> = {
   pdf: 'application/pdf',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -37,7 +40,7 @@ export function useShareExport(subject: ExportSubject) {
   function shareExport(format: ExportFormat, onSuccess: () => void) {
     const query = isRegister ? toHistoryParameters(subject) : subject.range;
     const fileStem = i18n.t(`register.export.${subject.kind}.fileName`, {
-      scopeName,
+      scopeName: [...scopeName].slice(0, MAX_FILE_SCOPE_LENGTH).join(''),
       dates: formatDateRange(subject.range.startDate, subject.range.endDate),
     });
     download.mutate(

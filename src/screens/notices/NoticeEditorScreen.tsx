@@ -19,11 +19,11 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { limits } from '../../services/api/limits.generated';
 import { useDeleteNotice } from '../../services/notices/noticeHooks';
 import { DiscardEditsGuard } from '../common/DiscardEditsGuard';
-import { ConfirmMutationSheet } from '../sites/ConfirmMutationSheet';
+import { ConfirmMutationSheet } from '../common/ConfirmMutationSheet';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../sites/withManagedSite';
+} from '../common/withManagedSite';
 import { NoticeConflictBanner } from './NoticeConflictBanner';
 import { useNoticeForm } from './useNoticeForm';
 

@@ -22,7 +22,7 @@ import { createRecordId } from '../../utils/ids';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../sites/withManagedSite';
+} from '../common/withManagedSite';
 
 export const StarterRulesScreen = withManagedSite(StarterRules);
 

@@ -21,7 +21,7 @@ import {
 import { useMemberAction } from '../../services/people/peopleHooks';
 import type { Member } from '../../services/people/peopleQueries';
 import type { Site } from '../../services/sites/siteQueries';
-import { ConfirmMutationSheet } from '../sites/ConfirmMutationSheet';
+import { ConfirmMutationSheet } from '../common/ConfirmMutationSheet';
 
 const iconsByAction = {
   promote: UserCog,

@@ -24,7 +24,7 @@ import { QueryContent } from '../common/QueryContent';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../sites/withManagedSite';
+} from '../common/withManagedSite';
 import { SubmittedCardList } from '../reports/SubmittedCardList';
 import { MemberAccessSection } from './MemberAccessSection';
 import { MemberBadges } from './MemberBadges';

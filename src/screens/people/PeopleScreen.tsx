@@ -5,7 +5,7 @@ import { QueryContent } from '../common/QueryContent';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../sites/withManagedSite';
+} from '../common/withManagedSite';
 import { MemberList } from './MemberList';
 
 export const PeopleScreen = withManagedSite(People);

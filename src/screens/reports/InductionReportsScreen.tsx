@@ -16,7 +16,7 @@ import { QueryContent } from '../common/QueryContent';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../sites/withManagedSite';
+} from '../common/withManagedSite';
 import { InductionList } from './InductionList';
 import { NoInductions } from './NoInductions';
 

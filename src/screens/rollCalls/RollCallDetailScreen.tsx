@@ -25,7 +25,7 @@ import { QueryContent } from '../common/QueryContent';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../sites/withManagedSite';
+} from '../common/withManagedSite';
 import { RollCallResult } from './RollCallResult';
 import { UnsentRollCallBanner } from './UnsentRollCallBanner';
 

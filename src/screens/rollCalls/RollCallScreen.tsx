@@ -3,7 +3,7 @@ import { useRollCallDraft } from '../../services/rollCalls/useRollCallDraft';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../sites/withManagedSite';
+} from '../common/withManagedSite';
 import { ActiveRollCall } from './ActiveRollCall';
 import { RollCallStart } from './RollCallStart';
 

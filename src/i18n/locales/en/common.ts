@@ -47,6 +47,10 @@ export const common = {
     title: 'This site is no longer on your list',
     message: 'It was removed from your Home, or its manager deleted it.',
   },
+  managersOnly: {
+    title: 'This is for site managers',
+    message: 'You no longer manage this site.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your sign-ins and inductions are still saved on this phone.',

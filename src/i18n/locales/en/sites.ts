@@ -228,8 +228,4 @@ export const sites = {
     unavailableHint:
       'It has inductions or attendance, which must be kept for 7 years.',
   },
-  managersOnly: {
-    title: 'This is for site managers',
-    message: 'You no longer manage this site.',
-  },
 } as const;

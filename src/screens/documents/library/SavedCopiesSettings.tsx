@@ -15,7 +15,7 @@ import { useDocumentStorage } from '../../../services/documents/useDocumentStora
 import { useSiteDownload } from '../../../services/documents/useSiteDownload';
 import { spacing } from '../../../themes';
 import { formatFileSize, joinDetails } from '../../../utils/text';
-import { ConfirmMutationSheet } from '../../sites/ConfirmMutationSheet';
+import { ConfirmMutationSheet } from '../../common/ConfirmMutationSheet';
 
 export function SavedCopiesSettings({
   siteId,

@@ -14,11 +14,11 @@ import {
 } from '../../../services/documents/documentHooks';
 import type { SiteDocument } from '../../../services/documents/documentQueries';
 import { QueryContent } from '../../common/QueryContent';
-import { ConfirmMutationSheet } from '../../sites/ConfirmMutationSheet';
+import { ConfirmMutationSheet } from '../../common/ConfirmMutationSheet';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../../sites/withManagedSite';
+} from '../../common/withManagedSite';
 import { DocumentEditor } from './DocumentEditor';
 
 export const DocumentEditorScreen = withManagedSite(DocumentEditorLoader);

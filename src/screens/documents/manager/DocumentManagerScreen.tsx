@@ -24,7 +24,7 @@ import { QueryContent } from '../../common/QueryContent';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../../sites/withManagedSite';
+} from '../../common/withManagedSite';
 import { CategoryTabs } from '../CategoryTabs';
 import { DocumentThumbnail } from '../DocumentThumbnail';
 import { EmptyCategory } from '../EmptyCategory';

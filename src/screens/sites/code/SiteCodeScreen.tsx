@@ -15,11 +15,11 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { buildSiteLink } from '../../../services/sites/siteLinks';
 import { useChangeSiteCode } from '../../../services/sites/siteMutations';
 import { useSetupProgress } from '../../../services/sites/useSetupProgress';
-import { ConfirmMutationSheet } from '../ConfirmMutationSheet';
+import { ConfirmMutationSheet } from '../../common/ConfirmMutationSheet';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../withManagedSite';
+} from '../../common/withManagedSite';
 import { GatePosterRow } from './GatePosterRow';
 import { QrCard } from './QrCard';
 

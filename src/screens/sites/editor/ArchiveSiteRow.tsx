@@ -5,7 +5,7 @@ import { IconTile, ListRow, useShowToast } from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useSetSiteStatus } from '../../../services/sites/siteMutations';
 import type { Site } from '../../../services/sites/siteQueries';
-import { ConfirmMutationSheet } from '../ConfirmMutationSheet';
+import { ConfirmMutationSheet } from '../../common/ConfirmMutationSheet';
 
 /** Archives an active site, or restores an archived one. */
 export function ArchiveSiteRow({ site }: { site: Site }) {

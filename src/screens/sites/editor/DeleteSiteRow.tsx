@@ -4,7 +4,7 @@ import { IconTile, ListRow } from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { ManagedSite } from '../../../services/sites/siteGroups';
 import type { useDeleteSite } from '../../../services/sites/siteMutations';
-import { ConfirmMutationSheet } from '../ConfirmMutationSheet';
+import { ConfirmMutationSheet } from '../../common/ConfirmMutationSheet';
 import { useLeaveRemovedSite } from '../useLeaveRemovedSite';
 
 interface DeleteSiteRowProps {

@@ -4,7 +4,7 @@ import { Banner, PageTitle, ScreenHeader } from '../../../components';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../withManagedSite';
+} from '../../common/withManagedSite';
 import { EditConflictSheet } from './EditConflictSheet';
 import { ReportEmailField } from './ReportEmailField';
 import { SiteFormScreen } from './SiteFormScreen';

@@ -5,7 +5,7 @@ import { QrCard } from '../code/QrCard';
 import {
   withManagedSite,
   type ManagedSiteScreenProps,
-} from '../withManagedSite';
+} from '../../common/withManagedSite';
 import { ArchiveSiteRow } from './ArchiveSiteRow';
 import { DeleteSiteRow } from './DeleteSiteRow';
 import { EditConflictSheet } from './EditConflictSheet';

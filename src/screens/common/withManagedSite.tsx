@@ -7,7 +7,7 @@ import {
   isManagedSite,
   type ManagedSite,
 } from '../../services/sites/siteGroups';
-import { withSite } from '../common/withSite';
+import { withSite } from './withSite';
 
 export type ManagedSiteScreenProps<Name extends keyof StackParams> =
   ScreenProps<Name> & { site: ManagedSite };
@@ -26,8 +26,8 @@ export function withManagedSite<
         <EmptyState
           icon={Lock}
           tone="neutral"
-          title={t('sites.managersOnly.title')}
-          message={t('sites.managersOnly.message')}
+          title={t('common.managersOnly.title')}
+          message={t('common.managersOnly.message')}
         />
       </Screen>
     );

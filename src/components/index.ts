@@ -19,6 +19,7 @@ export * from './graphics/TallyMark';
 export * from './graphics/ZoomableImage';
 export * from './inputs/CheckboxRow';
 export * from './inputs/Chip';
+export * from './inputs/ChipScrollView';
 export * from './inputs/CodeInput';
 export * from './inputs/DateTimeField';
 export * from './inputs/Field';

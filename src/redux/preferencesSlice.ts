@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface Preferences {
+interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   isSignOffReminderEnabled: boolean;
   documentLayout: 'grid' | 'list';

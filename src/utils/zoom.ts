@@ -1,5 +1,5 @@
 /** `x` and `y` move the content's centre away from the viewport's centre. */
-export interface ZoomTransform {
+interface ZoomTransform {
   scale: number;
   x: number;
   y: number;

@@ -6,7 +6,7 @@ import {
 } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'error' | 'ref'
 > {

@@ -14,7 +14,7 @@ import { Typography } from '../text/Typography';
 import { Field, useInputBoxStyle, type FieldProps } from './Field';
 
 export interface TextFieldProps
-  extends FieldProps, Omit<TextInputProps, 'style'> {
+  extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus'> {
   ref?: Ref<TextInput>;
   value: string;
   leading?: ReactNode;
@@ -31,7 +31,6 @@ export function TextField({
   leading,
   trailing,
   characterLimit,
-  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
@@ -58,10 +57,11 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.success}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          // Blurring before the next field takes the focus would make the keyboard close and reopen.
+          submitBehavior={
+            inputProps.enterKeyHint === 'next' ? 'submit' : undefined
+          }
+          onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);
             onBlur?.(event);

@@ -10,7 +10,7 @@ import { Divider, ListCard } from '../lists/ListCard';
 import { ListRow } from '../lists/ListRow';
 import { Sheet } from './Sheet';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   description?: string;

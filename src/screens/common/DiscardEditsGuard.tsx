@@ -3,9 +3,13 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components';
+import {
+  useConfirmSheet,
+  type ConfirmSheetState,
+} from '../../hooks/useConfirmSheet';
 
 /** Asks before the screen is left, by any means, while `hasUnsavedEdits` is true. */
 export function DiscardEditsGuard({
@@ -13,31 +17,28 @@ export function DiscardEditsGuard({
 }: {
   hasUnsavedEdits: boolean;
 }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const confirmation = useConfirmSheet(
+    () => blockedAction && navigation.dispatch(blockedAction),
   );
-  const confirmedAction = useRef<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedEdits, ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(hasUnsavedEdits, ({ data }) => {
+    setBlockedAction(data.action);
+    confirmation.open();
+  });
+  return <DiscardEditsSheet {...confirmation.sheetProps} />;
+}
+
+export function DiscardEditsSheet(sheetProps: ConfirmSheetState) {
+  const { t } = useTranslation();
   return (
     <ConfirmSheet
-      isOpen={blockedAction !== null}
+      {...sheetProps}
       isDestructive
       title={t('common.discardEdits.title')}
       message={t('common.discardEdits.message')}
       confirmLabel={t('common.discardEdits.confirm')}
       cancelLabel={t('common.discardEdits.cancel')}
-      onClose={() => setBlockedAction(null)}
-      onConfirm={() => {
-        confirmedAction.current = blockedAction;
-        setBlockedAction(null);
-      }}
-      onClosed={() =>
-        confirmedAction.current && navigation.dispatch(confirmedAction.current)
-      }
     />
   );
 }

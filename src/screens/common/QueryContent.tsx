@@ -56,7 +56,7 @@ export function QueryContent<Data>({
   );
 }
 
-export function LoadError({
+function LoadError({
   title,
   error,
   onRetry,

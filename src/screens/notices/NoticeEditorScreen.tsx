@@ -1,6 +1,5 @@
 import Pin from 'lucide-react-native/icons/pin';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -19,6 +18,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { limits } from '../../services/api/limits.generated';
 import { useDeleteNotice } from '../../services/notices/noticeHooks';
 import { DiscardEditsGuard } from '../common/DiscardEditsGuard';
+import { useLeaveWhenSaved } from '../common/useLeaveWhenSaved';
 import { ConfirmMutationSheet } from '../common/ConfirmMutationSheet';
 import {
   withManagedSite,
@@ -43,13 +43,7 @@ function NoticeEditor({
   const pinnedField = useController({ control, name: 'pinned' }).field;
   const deleteNotice = useDeleteNotice(site.id);
   const deleteSheet = useDisclosure();
-
-  useEffect(() => {
-    if (isSaved) {
-      showToast(t('notices.form.saved'));
-      navigation.goBack();
-    }
-  }, [isSaved, navigation, showToast, t]);
+  useLeaveWhenSaved(isSaved, t('notices.form.saved'));
 
   const header = (
     <ScreenHeader

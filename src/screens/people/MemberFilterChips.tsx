@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../components';
+import { Chip, ChipScrollView } from '../../components';
 import {
   memberFilters,
   type MemberFilter,
 } from '../../services/people/memberFilters';
 import type { Member } from '../../services/people/peopleQueries';
-import { spacing } from '../../themes';
 import { joinDetails } from '../../utils/text';
 
 interface MemberFilterChipsProps {
@@ -23,14 +21,7 @@ export function MemberFilterChips({
 }: MemberFilterChipsProps) {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScrollView role="radiogroup">
       {memberFilters
         .filter(filter => groups[filter].length > 0)
         .map(filter => (
@@ -45,11 +36,6 @@ export function MemberFilterChips({
             onPress={() => onChange(filter)}
           />
         ))}
-    </ScrollView>
+    </ChipScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, IconButton } from '../../components';
 import { useRollCallActions } from '../../services/rollCalls/useRollCallDraft';
 import type { Site } from '../../services/sites/siteQueries';
-import { useConfirmSheet } from './useConfirmSheet';
+import { useConfirmSheet } from '../../hooks/useConfirmSheet';
 
 export function DiscardRollCallButton({ site }: { site: Site }) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import {
 import { useRollCallActions } from '../../services/rollCalls/useRollCallDraft';
 import type { Site } from '../../services/sites/siteQueries';
 import { PersonResultRow } from './PersonResultRow';
-import { useConfirmSheet } from './useConfirmSheet';
+import { useConfirmSheet } from '../../hooks/useConfirmSheet';
 
 /** Asks for confirmation when anyone has not been seen. */
 export function FinishRollCallButton({

@@ -3,14 +3,15 @@ import ShieldUser from 'lucide-react-native/icons/shield-user';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListCard, ListRow, SectionTitle } from '../../components';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useConfirmSheet } from '../../hooks/useConfirmSheet';
 import { useStackNavigation } from '../../navigation/routes';
+import { useSession } from '../../services/session/SessionContext';
 import { LogOutSheet } from './LogOutSheet';
 
 export function AccountSection() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const logOutSheet = useDisclosure();
+  const logOutSheet = useConfirmSheet(useSession().logOut);
   return (
     <>
       <SectionTitle title={t('settings.sections.account')} />
@@ -33,7 +34,7 @@ export function AccountSection() {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ListCard>
-      <LogOutSheet isOpen={logOutSheet.isOpen} onClose={logOutSheet.close} />
+      <LogOutSheet {...logOutSheet.sheetProps} />
     </>
   );
 }

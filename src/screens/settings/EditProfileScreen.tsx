@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -6,24 +5,16 @@ import {
   Screen,
   ScreenHeader,
   Typography,
-  useShowToast,
 } from '../../components';
-import type { ScreenProps } from '../../navigation/routes';
 import { ProfileFields } from '../auth/ProfileFields';
 import { useProfileForm } from '../auth/useProfileForm';
 import { DiscardEditsGuard } from '../common/DiscardEditsGuard';
+import { useLeaveWhenSaved } from '../common/useLeaveWhenSaved';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+export function EditProfileScreen() {
   const { t } = useTranslation();
-  const showToast = useShowToast();
   const { form, isSaving, isSaved, submit } = useProfileForm();
-
-  useEffect(() => {
-    if (isSaved) {
-      showToast(t('settings.profileSaved'));
-      navigation.goBack();
-    }
-  }, [isSaved, navigation, showToast, t]);
+  useLeaveWhenSaved(isSaved, t('settings.profileSaved'));
 
   const footer = (
     <>

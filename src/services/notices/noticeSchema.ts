@@ -9,5 +9,3 @@ export const noticeSchema = yup.object({
   ),
   pinned: yup.boolean().required(),
 });
-
-export type NoticeValues = yup.InferType<typeof noticeSchema>;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, InlineError, Screen } from '../../../components';
-import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useConfirmSheet } from '../../../hooks/useConfirmSheet';
 import { useProfile } from '../../../services/profile/profileHooks';
 import type { SiteValues } from '../../../services/sites/siteForm';
 import { DiscardEditsGuard } from '../../common/DiscardEditsGuard';
@@ -33,8 +33,9 @@ export function SiteFormScreen({
   const { errors, isDirty, defaultValues } = useFormState({
     control: form.control,
   });
-  const confirmSheet = useDisclosure();
-  const save = form.handleSubmit(values => onSave(values));
+  const confirmSheet = useConfirmSheet(
+    form.handleSubmit(values => onSave(values)),
+  );
   const submit = form.handleSubmit(values => {
     const isKnownAddress = [email, defaultValues?.reportEmail].includes(
       values.reportEmail,
@@ -56,9 +57,7 @@ export function SiteFormScreen({
       {children}
       <ConfirmAddressSheet
         address={form.getValues('reportEmail')}
-        isOpen={confirmSheet.isOpen}
-        onClose={confirmSheet.close}
-        onConfirmed={save}
+        {...confirmSheet.sheetProps}
       />
       <DiscardEditsGuard hasUnsavedEdits={isDirty && !isSaved} />
     </Screen>

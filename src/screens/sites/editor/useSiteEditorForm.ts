@@ -1,9 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useShowToast } from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useStackNavigation } from '../../../navigation/routes';
 import { hasErrorCode } from '../../../services/api/errors';
 import { showFormError } from '../../../services/forms/showFormError';
 import { useSession } from '../../../services/session/SessionContext';
@@ -18,12 +16,11 @@ import {
 } from '../../../services/sites/siteForm';
 import type { ManagedSite } from '../../../services/sites/siteGroups';
 import { useUpdateSite } from '../../../services/sites/siteMutations';
+import { useLeaveWhenSaved } from '../../common/useLeaveWhenSaved';
 
 /** Edits `site`, then leaves the screen. Another manager's concurrent edit is merged in and shown. */
 export function useSiteEditorForm(site: ManagedSite, toastMessage: string) {
   const session = useSession();
-  const navigation = useStackNavigation();
-  const showToast = useShowToast();
   const updateSite = useUpdateSite(site.id);
   const [baseSite, setBaseSite] = useState(site);
   const [remoteChanges, setRemoteChanges] = useState<SiteChange[]>([]);
@@ -32,13 +29,7 @@ export function useSiteEditorForm(site: ManagedSite, toastMessage: string) {
     resolver: yupResolver(siteSchema),
     defaultValues: toSiteValues(site),
   });
-
-  useEffect(() => {
-    if (updateSite.isSuccess) {
-      showToast(toastMessage);
-      navigation.goBack();
-    }
-  }, [updateSite.isSuccess, navigation, showToast, toastMessage]);
+  useLeaveWhenSaved(updateSite.isSuccess, toastMessage);
 
   function rebaseEdits(latestSite: ManagedSite) {
     const base = toSiteValues(baseSite);

@@ -1,7 +1,11 @@
 import { useRef } from 'react';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useDisclosure } from './useDisclosure';
 
-/** State for a `ConfirmSheet` whose action unmounts it. `onConfirmed` runs once the sheet has closed. */
+export type ConfirmSheetState = ReturnType<
+  typeof useConfirmSheet
+>['sheetProps'];
+
+/** State for a `ConfirmSheet`. `onConfirmed` runs once it has closed, so it can unmount the sheet or open another. */
 export function useConfirmSheet(onConfirmed: () => void) {
   const { isOpen, open, close } = useDisclosure();
   const isConfirmedRef = useRef(false);

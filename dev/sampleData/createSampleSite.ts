@@ -1,5 +1,7 @@
+import type { Schemas } from '../../src/services/api/types';
 import { addDays, MINUTE_MS, toCalendarDate } from '../../src/utils/time';
 import { createUser, type ApiUser } from '../actions/accounts';
+import { recordDocumentView } from '../actions/documents';
 import { completeInduction } from '../actions/inductions';
 import { createNotice } from '../actions/notices';
 import { createSite, type CreatedSite } from '../actions/sites';
@@ -35,7 +37,11 @@ export async function createSampleSite(
   for (const text of siteRules) {
     await createNotice(manager, site.id, { text });
   }
-  await uploadSampleDocuments(manager, site.id);
+  const documents = await uploadSampleDocuments(manager, site.id);
+  await openDocuments(manager, documents, openedAt);
+  const unrevisedDocuments = documents.filter(
+    document => document.version === 1,
+  );
   await completeInduction(manager, site, { now: openedAt });
 
   const inductedWorkers = [];
@@ -51,7 +57,18 @@ export async function createSampleSite(
         worker.licenceDaysLeft ?? DEFAULT_LICENCE_DAYS_LEFT,
       ),
     });
+    await openDocuments(user, unrevisedDocuments, inductedAt);
     inductedWorkers.push({ ...worker, user, site });
   }
   return inductedWorkers;
+}
+
+function openDocuments(
+  user: ApiUser,
+  documents: Schemas['Document'][],
+  now: number,
+) {
+  return Promise.all(
+    documents.map(document => recordDocumentView(user, document, now)),
+  );
 }

@@ -40,7 +40,7 @@ impl SmsSender for FakeSmsSender {
     async fn send_message(&self, mobile: &str, text: &str) -> SmsOutcome {
         let outcome = *self.outcome.lock().await;
         if outcome == SmsOutcome::Accepted {
-            tracing::info!("SMS to {mobile}: {text}");
+            tracing::info!(parent: None, "SMS to {mobile}: {text}");
             let message = ReceivedSms {
                 mobile: mobile.to_owned(),
                 text: text.to_owned(),

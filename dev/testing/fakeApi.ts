@@ -1,5 +1,5 @@
 import axios, { type InternalAxiosRequestConfig } from 'axios';
-import { ApiError } from '../../src/services/api/errors';
+import { ApiError, type ErrorBody } from '../../src/services/api/errors';
 import type {
   Method,
   PathWith,
@@ -100,5 +100,12 @@ function parseRequest({
     query: Object.fromEntries(searchParams),
     authorization: headers.Authorization,
     body,
+  };
+}
+
+/** Builds a handler for `respondTo` that refuses the request with `code`. */
+export function refuseWith(status: number, code: ErrorBody['code']) {
+  return (): never => {
+    throw new ApiError(status, { code, message: code });
   };
 }

@@ -5,8 +5,13 @@ import {
   buildOwnAttendancePage,
 } from '../../dev/builders/attendance';
 import { HOUR_MS } from '../../src/utils/time';
-import { advanceTime, createLoggedInPhone } from '../support/renderApp';
-import { launchApp, pressControl, renderAttendance } from './renderAttendance';
+import { pressControl } from '../support/interactions';
+import {
+  advanceTime,
+  createLoggedInPhone,
+  launchApp,
+} from '../support/renderApp';
+import { renderAttendance } from './renderAttendance';
 
 const record = buildAttendance({ departedAt: '2027-01-14T03:00:00Z' });
 

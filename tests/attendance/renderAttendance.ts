@@ -1,14 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildOwnAttendancePage } from '../../dev/builders/attendance';
 import { buildSite } from '../../dev/builders/sites';
-import { ApiError } from '../../src/services/api/errors';
-import {
-  advanceTime,
-  createLoggedInPhone,
-  renderApp,
-} from '../support/renderApp';
-
-const SHEET_ANIMATION_MS = 500;
+import { pressControl, waitForSheetAnimation } from '../support/interactions';
+import { createLoggedInPhone, launchApp } from '../support/renderApp';
 
 /** Opens Home for a worker who has `records`. Every write fails as it would offline, until given a response. */
 export async function renderAttendance({
@@ -22,18 +16,6 @@ export async function renderAttendance({
   );
   await launchApp(phone.device);
   return phone;
-}
-
-/** Resolves once Home has loaded its data. */
-export async function launchApp(device) {
-  await renderApp(device);
-  await screen.findByRole('tab', { name: 'Home' });
-  await advanceTime(10);
-}
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(SHEET_ANIMATION_MS);
 }
 
 export function getSwipeButton() {
@@ -50,17 +32,11 @@ export async function signInForDelivery() {
   await pressControl('Sign in to site');
   await pressControl('Delivery', 'radio');
   activateControl(getSwipeButton());
-  await advanceTime(SHEET_ANIMATION_MS);
+  await waitForSheetAnimation();
 }
 
 export async function signOffNow() {
   await pressControl('Sign off site');
   await pressControl('Confirm');
-  await advanceTime(SHEET_ANIMATION_MS);
-}
-
-export function refuseWith(status, code) {
-  return () => {
-    throw new ApiError(status, { code, message: code });
-  };
+  await waitForSheetAnimation();
 }

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAttendance } from '../../dev/builders/attendance';
 import { buildSite } from '../../dev/builders/sites';
+import { refuseWith } from '../../dev/testing/fakeApi';
+import { pressControl } from '../support/interactions';
 import { advanceTime } from '../support/renderApp';
 import {
   activateControl,
   getSwipeButton,
-  pressControl,
-  refuseWith,
   renderAttendance,
   signInForDelivery,
 } from './renderAttendance';

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildAttendance } from '../../dev/builders/attendance';
-import {
-  pressControl,
-  refuseWith,
-  renderAttendance,
-  signOffNow,
-} from './renderAttendance';
+import { refuseWith } from '../../dev/testing/fakeApi';
+import { pressControl } from '../support/interactions';
+import { renderAttendance, signOffNow } from './renderAttendance';
 
 const SIGN_OFF_PATH = '/attendance/{attendanceId}';
 const autoClosedRecord = buildAttendance({

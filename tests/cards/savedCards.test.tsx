@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildSavedCard } from '../../dev/builders/inductions';
 import { buildSite } from '../../dev/builders/sites';
-import { pressButton } from '../induction/support';
+import { pressControl } from '../support/interactions';
 import { createLoggedInPhone, renderApp } from '../support/renderApp';
 
 async function renderSavedCards(savedCards) {
@@ -12,8 +12,8 @@ async function renderSavedCards(savedCards) {
   const { api, device } = await createLoggedInPhone({ sites });
   api.respondTo('get', '/me/cards', () => savedCards);
   await renderApp(device);
-  await pressButton('Settings');
-  await pressButton(/^My cards/);
+  await pressControl('Settings');
+  await pressControl(/^My cards/);
   return api;
 }
 
@@ -25,13 +25,13 @@ it('marks a card that is near its expiry date', async () => {
 
 it('keeps the edits when saving fails with no connection', async () => {
   await renderSavedCards([buildSavedCard()]);
-  await pressButton(/^Safety card/);
+  await pressControl(/^Safety card/);
   await userEvent.paste(
     await screen.findByLabelText('Card number'),
     '7700 1234',
   );
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /^This needs signal/,
@@ -41,7 +41,7 @@ it('keeps the edits when saving fails with no connection', async () => {
 
 it('rejects a new licence whose name is already saved', async () => {
   await renderSavedCards([buildSavedCard({ licenceType: 'Forklift' })]);
-  await pressButton('Add a licence');
+  await pressControl('Add a licence');
 
   await userEvent.paste(
     await screen.findByLabelText('Licence name'),
@@ -58,9 +58,9 @@ it('sends a renewed card only to the sites that hold the old one', async () => {
     buildSavedCard({ outdatedSiteIds: ['site-2'] }),
   ]);
   api.respondTo('post', '/sites/{siteId}/cards', () => undefined);
-  await pressButton('Send new card');
+  await pressControl('Send new card');
 
-  await pressButton('Send to 1 site');
+  await pressControl('Send to 1 site');
 
   const requests = api.listRequests('post', '/sites/{siteId}/cards');
   expect(requests.map(request => request.pathname)).toEqual([

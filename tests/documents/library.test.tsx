@@ -2,8 +2,9 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildDocument } from '../../dev/builders/documents';
 import { buildMembership, buildSite } from '../../dev/builders/sites';
 import { installFakeDownloads } from '../../dev/testing/fakeDownloads';
+import { pressControl } from '../support/interactions';
 import { advanceTime } from '../support/renderApp';
-import { pressControl, renderDocuments, restartApp } from './renderDocuments';
+import { renderDocuments, restartApp } from './renderDocuments';
 
 const plan = buildDocument({ id: 'plan', revisionLabel: 'C' });
 const spec = buildDocument({

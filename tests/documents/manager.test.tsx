@@ -3,7 +3,8 @@ import { buildDocument } from '../../dev/builders/documents';
 import { buildManagedSite } from '../../dev/builders/sites';
 import { ApiError } from '../../src/services/api/errors';
 import { limits } from '../../src/services/api/limits.generated';
-import { pressControl, renderDocuments, restartApp } from './renderDocuments';
+import { pressControl } from '../support/interactions';
+import { renderDocuments, restartApp } from './renderDocuments';
 
 const DOCUMENTS_PATH = '/sites/{siteId}/documents';
 const DOCUMENT_PATH = `${DOCUMENTS_PATH}/{documentId}`;

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { installFakeDownloads } from '../../dev/testing/fakeDownloads';
+import { pressControl } from '../support/interactions';
 import {
   advanceTime,
   createLoggedInPhone,
@@ -22,11 +23,5 @@ export async function restartApp(device) {
   await advanceTime(2000);
   screen.unmount();
   await renderApp(device);
-  await advanceTime(500);
-}
-
-/** Also waits for any sheet to finish opening or closing. */
-export async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(500);
 }

@@ -7,7 +7,8 @@ import {
   buildStrokes,
 } from '../../dev/builders/inductions';
 import { createFakeDevice } from '../../dev/device/fake/createFakeDevice';
-import { pressButton, refuseInduction, renderInduction } from './support';
+import { pressControl } from '../support/interactions';
+import { refuseInduction, renderInduction } from './support';
 
 /** Pressing "Draw" on this device's pad draws a signature of `pointCount` points. */
 function createDeviceWithSignature(pointCount) {
@@ -59,9 +60,9 @@ it('opens the app settings from "Camera access needed"', async () => {
   const { device } = await renderInduction({ step: 'safetyCard' });
   device.camera.takePhoto = async () => 'permission_denied';
   const openAppSettings = jest.spyOn(device.links, 'openAppSettings');
-  await pressButton('Take photo');
+  await pressControl('Take photo');
 
-  await pressButton('Open settings');
+  await pressControl('Open settings');
 
   expect(openAppSettings).toHaveBeenCalledTimes(1);
 });
@@ -73,7 +74,7 @@ it('keeps the prefilled card when a retake is cancelled', async () => {
   });
   device.camera.takePhoto = async () => 'cancelled';
 
-  await pressButton('Retake');
+  await pressControl('Retake');
 
   expect(
     screen.getByText('Filled in from My cards. Check it’s current.'),
@@ -95,9 +96,9 @@ it('rejects a signature of 9 points', async () => {
     step: 'signature',
     device: createDeviceWithSignature(9),
   });
-  await pressButton('Draw');
+  await pressControl('Draw');
 
-  await pressButton('Confirm');
+  await pressControl('Confirm');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /too short to be a signature/,
@@ -109,9 +110,9 @@ it('accepts a signature of 10 points', async () => {
     step: 'signature',
     device: createDeviceWithSignature(10),
   });
-  await pressButton('Draw');
+  await pressControl('Draw');
 
-  await pressButton('Confirm');
+  await pressControl('Confirm');
 
   expect(await screen.findByText('Check and submit')).toBeOnTheScreen();
 });
@@ -121,10 +122,10 @@ it('returns to the summary after a card is edited from it', async () => {
     step: 'summary',
     cardEdits: { number: '0048 2217' },
   });
-  await pressButton(/^Safety card/);
+  await pressControl(/^Safety card/);
   await userEvent.paste(screen.getByLabelText('Card number'), '7700 1234');
 
-  await pressButton('Done');
+  await pressControl('Done');
 
   expect(
     screen.getByRole('button', { name: /^Safety card/ }),
@@ -138,7 +139,7 @@ it('returns to the step that the server refused, with its values kept', async ()
   });
   refuseInduction(api, 'card_expired', 'safetyCard.expiryDate');
 
-  await pressButton('Submit');
+  await pressControl('Submit');
 
   expect(await screen.findByLabelText('Card number')).toHaveDisplayValue(
     '7700 1234',

@@ -7,12 +7,12 @@ import {
 } from '../../dev/builders/inductions';
 import { buildDocument } from '../../dev/builders/documents';
 import { buildSite } from '../../dev/builders/sites';
+import { pressControl } from '../support/interactions';
 import {
   advanceTime,
   createLoggedInPhone,
   renderApp,
 } from '../support/renderApp';
-import { pressButton } from './support';
 
 async function renderSiteDetail(
   requirements,
@@ -25,14 +25,14 @@ async function renderSiteDetail(
   api.respondTo('get', '/sites/{siteId}/documents', () => documents);
   api.respondTo('get', '/me/cards', () => savedCards);
   await renderApp(device);
-  await pressButton(/Lot 4 Build/);
+  await pressControl(/Lot 4 Build/);
   await advanceTime(10);
   return api;
 }
 
 async function acknowledgeChangedNotices() {
-  await pressButton(/1 is new or changed/);
-  await pressButton('I have read these');
+  await pressControl(/1 is new or changed/);
+  await pressControl('I have read these');
 }
 
 it('acknowledges changed notices with the revision that was shown', async () => {
@@ -82,10 +82,10 @@ it('sends a newly required licence from the saved card with no typing', async ()
     { licenceTypes: ['Forklift'] },
     { savedCards },
   );
-  await pressButton(/^Forklift/);
+  await pressControl(/^Forklift/);
   await screen.findByDisplayValue('LF 4471');
 
-  await pressButton('Send to site');
+  await pressControl('Send to site');
 
   const [request] = api.listRequests('post', '/sites/{siteId}/cards');
   expect(request.body.card).toMatchObject({

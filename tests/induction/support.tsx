@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildStrokes } from '../../dev/builders/inductions';
 import {
   buildMembership,
@@ -14,6 +14,7 @@ import {
   getDraftDirectory,
   updateDraft,
 } from '../../src/services/induction/inductionDrafts';
+import { pressControl } from '../support/interactions';
 import { renderApp, startSession } from '../support/renderApp';
 
 export const uninductedSite = buildSite({
@@ -69,14 +70,10 @@ export async function renderInduction({
   phone.stopSession();
 
   await renderApp(phone.device);
-  await pressButton(/Lot 4 Build/);
-  await pressButton('Resume induction');
+  await pressControl(/Lot 4 Build/);
+  await pressControl('Resume induction');
   await screen.findByText(/^Step \d of 6$/);
   return phone;
-}
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function refuseInduction(api, code, field) {

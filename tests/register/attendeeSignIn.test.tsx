@@ -1,11 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildMember } from '../../dev/builders/people';
 import { buildBoardEntry } from '../../dev/builders/register';
-import { openBoard, pressControl } from './openRegister';
+import { pressControl } from '../support/interactions';
+import { openBoard } from './openRegister';
 
 async function openSignInForm(entries = []) {
   const phone = await openBoard(entries);
-  await pressControl('button', 'Sign someone in');
+  await pressControl('Sign someone in');
   return phone;
 }
 
@@ -16,8 +17,8 @@ async function submitVisitor({ mobile }) {
     screen.getByLabelText('Mobile number (optional)'),
     mobile,
   );
-  await pressControl('radio', 'Delivery');
-  await pressControl('button', 'Sign in visitor');
+  await pressControl('Delivery', 'radio');
+  await pressControl('Sign in visitor');
 }
 
 it('sends a visitor with a trimmed name and an E.164 number', async () => {
@@ -76,8 +77,8 @@ it('offers only inducted members who are off site and not blocked', async () => 
     buildMember({ userId: 'user-4', fullName: 'Member eligible' }),
   ]);
 
-  await pressControl('tab', 'Inducted worker');
-  await pressControl('button', 'Worker, Choose a worker');
+  await pressControl('Inducted worker', 'tab');
+  await pressControl('Worker, Choose a worker');
 
   expect(screen.getByText(/^Member /)).toHaveTextContent('Member eligible');
 });

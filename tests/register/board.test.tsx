@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildBoard, buildBoardEntry } from '../../dev/builders/register';
+import { pressControl } from '../support/interactions';
 import { advanceTime } from '../support/renderApp';
-import { openBoard, pressControl } from './openRegister';
+import { openBoard } from './openRegister';
 
 const mia = buildBoardEntry();
 const overdueTomas = buildBoardEntry({
@@ -50,7 +51,7 @@ it('keeps a socket open for the visible screen only', async () => {
 it('lists only people over 12 hours under "Over 12 h"', async () => {
   await openBoard([overdueTomas, mia]);
 
-  await pressControl('checkbox', /Over 12 h/);
+  await pressControl(/Over 12 h/, 'checkbox');
 
   expect(listVisibleNames()).toEqual(['Tomás Ruiz']);
 });
@@ -66,8 +67,8 @@ it('finds an accented name from plain letters', async () => {
 it('narrows the list to a company chosen from the headcounts', async () => {
   await openBoard([overdueTomas, mia]);
 
-  await pressControl('button', '2 companies');
-  await pressControl('radio', /Brightline Electrical/);
+  await pressControl('2 companies');
+  await pressControl(/Brightline Electrical/, 'radio');
 
   expect(listVisibleNames()).toEqual(['Mia Tran']);
 });
@@ -103,14 +104,14 @@ it('offers a call instead of a request when the server has no SMS', async () => 
   const { device } = await openBoard([mia], { isSmsAvailable: false });
   const openDialer = jest.spyOn(device.links, 'openDialer');
 
-  await pressControl('button', 'Call Mia Tran');
+  await pressControl('Call Mia Tran');
 
   expect(openDialer).toHaveBeenCalledWith('+61491570156');
 });
 
 it('disables an open confirmation once the worker has signed off', async () => {
   const { api, sockets } = await openBoard([mia]);
-  await pressControl('button', 'Send sign-off request to Mia Tran');
+  await pressControl('Send sign-off request to Mia Tran');
   api.respondTo('get', '/sites/{siteId}/board', () => buildBoard([]));
 
   act(() => sockets.at(-1).onmessage({ data: 'changed' }));

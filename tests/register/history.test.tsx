@@ -4,8 +4,9 @@ import {
   buildHistorySummary,
   buildTotals,
 } from '../../dev/builders/register';
+import { pressControl } from '../support/interactions';
 import { advanceTime } from '../support/renderApp';
-import { openHistory, pressControl } from './openRegister';
+import { openHistory } from './openRegister';
 
 it('starts with the current week at the site', async () => {
   const { getLastQuery } = await openHistory();
@@ -39,9 +40,9 @@ it('shows an auto-closed record as "Not signed off"', async () => {
 
 it('applies a preset with one tap', async () => {
   const { getLastQuery } = await openHistory();
-  await pressControl('button', '11 – 17 Jan 2027');
+  await pressControl('11 – 17 Jan 2027');
 
-  await pressControl('radio', 'Last month');
+  await pressControl('Last month', 'radio');
 
   expect(getLastQuery()).toMatchObject({
     startDate: '2026-12-01',
@@ -51,14 +52,14 @@ it('applies a preset with one tap', async () => {
 
 it('reaches a day two years ago in six taps of the calendar', async () => {
   const { getLastQuery } = await openHistory();
-  await pressControl('button', '11 – 17 Jan 2027');
+  await pressControl('11 – 17 Jan 2027');
 
-  await pressControl('button', 'January 2027, choose month and year');
-  await pressControl('button', 'Previous year');
-  await pressControl('button', 'Previous year');
-  await pressControl('button', 'March 2025');
-  await pressControl('checkbox', 'Wednesday 12 March 2025');
-  await pressControl('button', 'Show 12 Mar 2025');
+  await pressControl('January 2027, choose month and year');
+  await pressControl('Previous year');
+  await pressControl('Previous year');
+  await pressControl('March 2025');
+  await pressControl('Wednesday 12 March 2025', 'checkbox');
+  await pressControl('Show 12 Mar 2025');
 
   expect(getLastQuery()).toMatchObject({
     startDate: '2025-03-12',
@@ -68,7 +69,7 @@ it('reaches a day two years ago in six taps of the calendar', async () => {
 
 it('sends one search for a word typed without a pause', async () => {
   const { api } = await openHistory();
-  await pressControl('button', 'Search');
+  await pressControl('Search');
 
   await userEvent.type(screen.getByLabelText('Name, company or reason'), 'mia');
   await advanceTime(500);
@@ -81,10 +82,10 @@ it('sends one search for a word typed without a pause', async () => {
 
 it('filters by a company chosen from the totals', async () => {
   const { getLastQuery } = await openHistory();
-  await pressControl('button', 'Totals by person or company');
-  await pressControl('tab', 'Company');
+  await pressControl('Totals by person or company');
+  await pressControl('Company', 'tab');
 
-  await pressControl('button', /^Brightline Electrical$/);
+  await pressControl(/^Brightline Electrical$/);
 
   expect(getLastQuery().company).toBe('Brightline Electrical');
 });
@@ -97,9 +98,9 @@ it('shows why a PDF of too many visits was refused', async () => {
     limit: 10_000,
   });
   device.transfers.download = async () => ({ status: 422, body });
-  await pressControl('button', 'Export register');
+  await pressControl('Export register');
 
-  await pressControl('button', 'Share PDF');
+  await pressControl('Share PDF');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     /up to 10,000 visits. Choose Excel/,
@@ -118,22 +119,22 @@ it('requests the next page with the cursor of the last', async () => {
         }
       : { items: [buildHistoryItem()], nextCursor: 'cursor-1' },
   );
-  await pressControl('button', '11 – 17 Jan 2027');
+  await pressControl('11 – 17 Jan 2027');
 
-  await pressControl('radio', 'This month');
+  await pressControl('This month', 'radio');
 
   expect(await screen.findByText('Ben Ito')).toBeOnTheScreen();
 });
 
 it('shows a correction on return from the visit', async () => {
   const { api } = await openHistory();
-  await pressControl('button', /Mia Tran/);
+  await pressControl(/Mia Tran/);
   api.respondTo('get', '/history', () => ({
     items: [buildHistoryItem({ isCorrected: true })],
     nextCursor: null,
   }));
 
-  await pressControl('button', 'Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Corrected')).toBeOnTheScreen();
 });

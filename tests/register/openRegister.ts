@@ -1,4 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import {
   buildBoard,
   buildHistoryItem,
@@ -6,19 +5,8 @@ import {
 } from '../../dev/builders/register';
 import { buildManagedSite } from '../../dev/builders/sites';
 import { installFakeWebSocket } from '../../dev/testing/fakeWebSocket';
-import {
-  advanceTime,
-  createLoggedInPhone,
-  renderApp,
-} from '../support/renderApp';
-
-const SHEET_ANIMATION_MS = 500;
-
-/** Presses a control, then lets any sheet finish opening or closing. */
-export async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(SHEET_ANIMATION_MS);
-}
+import { pressControl } from '../support/interactions';
+import { createLoggedInPhone, renderApp } from '../support/renderApp';
 
 export async function openBoard(entries, { isSmsAvailable = true } = {}) {
   const sockets = installFakeWebSocket();
@@ -28,8 +16,8 @@ export async function openBoard(entries, { isSmsAvailable = true } = {}) {
     buildBoard(entries),
   );
   await renderApp(phone.device);
-  await pressControl('button', /Lot 4 Build/);
-  await pressControl('button', 'Open board');
+  await pressControl(/Lot 4 Build/);
+  await pressControl('Open board');
   return { ...phone, sockets };
 }
 
@@ -40,7 +28,7 @@ export async function openHistory(
   const phone = await openBoard([]);
   phone.api.respondTo('get', '/history', () => ({ items, nextCursor: null }));
   phone.api.respondTo('get', '/history/summary', () => summary);
-  await pressControl('tab', 'History');
+  await pressControl('History', 'tab');
   return {
     ...phone,
     getLastQuery: () => phone.api.listRequests('get', '/history').at(-1).query,

@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildManagedSite } from '../../dev/builders/sites';
 import { installFakeWebSocket } from '../../dev/testing/fakeWebSocket';
 import { ApiError } from '../../src/services/api/errors';
+import { pressControl } from '../support/interactions';
 import {
   advanceTime,
   createLoggedInPhone,
@@ -23,17 +24,12 @@ beforeEach(async () => {
   await renderApp(device);
   await openRollCall();
   await setOnline(false);
-  await pressButton('Start roll call');
+  await pressControl('Start roll call');
 });
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(1000);
-}
-
 async function openRollCall() {
-  await pressButton(/Lot 4 Build/);
-  await pressButton('Roll call');
+  await pressControl(/Lot 4 Build/);
+  await pressControl('Roll call');
 }
 
 async function setOnline(isOnline) {
@@ -42,9 +38,9 @@ async function setOnline(isOnline) {
 }
 
 async function finishWithEveryoneSafe() {
-  await pressButton('Mark safe: Ana');
-  await pressButton('Mark safe: Ben');
-  await pressButton('Finish roll call');
+  await pressControl('Mark safe: Ana');
+  await pressControl('Mark safe: Ben');
+  await pressControl('Finish roll call');
 }
 
 it('states the time and the age of the saved list', async () => {
@@ -57,9 +53,9 @@ it('states the time and the age of the saved list', async () => {
 });
 
 it('returns the last marked person to not seen on Undo', async () => {
-  await pressButton('Mark safe: Ana');
+  await pressControl('Mark safe: Ana');
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('2 not seen')).toBeOnTheScreen();
 });
@@ -75,22 +71,22 @@ it('ignores the second tap of a double tap, which lands on the next person', asy
 it('dials a person who has not been seen', async () => {
   const openDialer = jest.spyOn(device.links, 'openDialer');
 
-  await pressButton('Call Ben');
+  await pressControl('Call Ben');
 
   expect(openDialer).toHaveBeenCalledWith('+61491570156');
 });
 
 it('counts a person who is added as not seen', async () => {
-  await pressButton('Add someone');
+  await pressControl('Add someone');
   await userEvent.paste(screen.getByLabelText('Name'), 'Dana Cole');
 
-  await pressButton('Add as not seen');
+  await pressControl('Add as not seen');
 
   expect(screen.getByText('3 not seen')).toBeOnTheScreen();
 });
 
 it('resumes after a restart', async () => {
-  await pressButton('Mark safe: Ana');
+  await pressControl('Mark safe: Ana');
 
   screen.unmount();
   await renderApp(device);
@@ -119,9 +115,9 @@ it('warns about a roll call that has been open for over two hours', async () => 
 });
 
 it('asks for confirmation before finishing with anyone not seen', async () => {
-  await pressButton('Mark safe: Ana');
+  await pressControl('Mark safe: Ana');
 
-  await pressButton('Finish roll call');
+  await pressControl('Finish roll call');
 
   expect(screen.getByText('1 person hasn’t been seen')).toBeOnTheScreen();
 });
@@ -129,7 +125,7 @@ it('asks for confirmation before finishing with anyone not seen', async () => {
 it('lists a roll call finished offline as waiting to send', async () => {
   await finishWithEveryoneSafe();
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
 });
@@ -160,9 +156,9 @@ it('shows the reason for a refusal', async () => {
 });
 
 it('sends nothing for a discarded roll call', async () => {
-  await pressButton('Discard roll call');
+  await pressControl('Discard roll call');
 
-  await pressButton('Discard');
+  await pressControl('Discard');
 
   expect(
     screen.getByRole('button', { name: 'Start roll call' }),

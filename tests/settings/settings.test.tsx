@@ -2,20 +2,17 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildUser } from '../../dev/builders/accounts';
 import { buildManagedSite } from '../../dev/builders/sites';
 import { ApiError } from '../../src/services/api/errors';
+import { pressControl } from '../support/interactions';
 import {
   advanceTime,
   createLoggedInPhone,
   renderApp,
 } from '../support/renderApp';
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function renderSettings(options?) {
   const phone = await createLoggedInPhone(options);
   await renderApp(phone.device);
-  await pressButton('Settings');
+  await pressControl('Settings');
   return phone;
 }
 
@@ -26,7 +23,7 @@ it('keeps the chosen appearance across a restart', async () => {
   screen.unmount();
 
   await renderApp(device);
-  await pressButton('Settings');
+  await pressControl('Settings');
 
   expect(screen.getByRole('tab', { name: 'Dark' })).toBeSelected();
 });
@@ -50,10 +47,10 @@ it('shows a refused profile field inline and keeps the typed text', async () => 
       field: 'company',
     });
   });
-  await pressButton('Edit profile');
+  await pressControl('Edit profile');
   await userEvent.paste(screen.getByLabelText('Trade'), 'Data cabler');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Fill this in.');
   expect(screen.getByLabelText('Trade')).toHaveDisplayValue('Data cabler');
@@ -61,10 +58,10 @@ it('shows a refused profile field inline and keeps the typed text', async () => 
 
 it('asks before discarding profile edits', async () => {
   await renderSettings();
-  await pressButton('Edit profile');
+  await pressControl('Edit profile');
   await userEvent.paste(screen.getByLabelText('Trade'), 'Data cabler');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -73,7 +70,7 @@ it('disables account deletion until it is acknowledged', async () => {
   const { api } = await renderSettings();
   api.respondTo('get', '/me/owned-sites', () => []);
 
-  await pressButton('Delete account');
+  await pressControl('Delete account');
 
   expect(
     await screen.findByRole('button', { name: 'Send code to delete' }),
@@ -87,9 +84,9 @@ it('lets a new user skip verifying their second contact', async () => {
   });
   await renderApp(device);
   api.respondTo('put', '/me', () => user);
-  await pressButton('Save');
+  await pressControl('Save');
 
-  await pressButton('Skip for now');
+  await pressControl('Skip for now');
 
   expect(await screen.findByText('Hi, Mia')).toBeVisible();
 });

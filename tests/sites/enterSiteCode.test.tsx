@@ -4,12 +4,13 @@ import {
   buildRevision,
   buildSite,
 } from '../../dev/builders/sites';
+import { refuseWith } from '../../dev/testing/fakeApi';
+import { pressControl } from '../support/interactions';
 import {
   advanceTime,
   createLoggedInPhone,
   renderApp,
 } from '../support/renderApp';
-import { pressButton, refuseWith } from './interactions';
 
 const uninductedSite = buildSite({
   requiredLicenceTypes: ['Working at heights'],
@@ -36,7 +37,7 @@ function acceptLookup(site) {
 
 async function enterCode(text = 'K7M4QX') {
   await renderApp(device);
-  await pressButton('Enter site code');
+  await pressControl('Enter site code');
   fireEvent.changeText(screen.getByLabelText('Site code'), text);
   await advanceTime(100);
 }

@@ -10,12 +10,12 @@ import {
   buildSite,
 } from '../../dev/builders/sites';
 import { installFakeApi } from '../../dev/testing/fakeApi';
+import { pressControl } from '../support/interactions';
 import {
   advanceTime,
   createLoggedInPhone,
   renderApp,
 } from '../support/renderApp';
-import { pressButton } from './interactions';
 
 const findSiteRow = () => screen.findByRole('button', { name: /Lot 4 Build/ });
 
@@ -82,7 +82,7 @@ it('lists an archived site only in the archived section', async () => {
   await screen.findByText('Archived sites');
   expect(screen.queryByText('Lot 4 Build')).toBeNull();
 
-  await pressButton(/Archived sites/);
+  await pressControl(/Archived sites/);
 
   expect(await findSiteRow()).toBeVisible();
 });
@@ -90,9 +90,9 @@ it('lists an archived site only in the archived section', async () => {
 it('lets a blocked worker sign off from the site', async () => {
   const site = buildSite({ membership: buildMembership({ isBlocked: true }) });
   await renderHome([site], { attendance: [buildAttendance()] });
-  await pressButton(/Access removed/);
+  await pressControl(/Access removed/);
 
-  await pressButton('Sign off');
+  await pressControl('Sign off');
 
   expect(await screen.findByRole('button', { name: 'Confirm' })).toBeEnabled();
 });
@@ -102,10 +102,10 @@ it('removes a site from Home', async () => {
   api.respondTo('post', '/sites/{siteId}/hide', () =>
     api.respondTo('get', '/sites', () => []),
   );
-  await pressButton(/Lot 4 Build/);
-  await pressButton('Site options');
+  await pressControl(/Lot 4 Build/);
+  await pressControl('Site options');
 
-  await pressButton('Remove from Home');
+  await pressControl('Remove from Home');
 
   expect(
     await screen.findByText('No sites yet. Enter a site code to start.'),
@@ -114,9 +114,9 @@ it('removes a site from Home', async () => {
 
 it('disables removal while the worker is on the site', async () => {
   await renderHome([buildSite()], { attendance: [buildAttendance()] });
-  await pressButton(/Lot 4 Build/);
+  await pressControl(/Lot 4 Build/);
 
-  await pressButton('Site options');
+  await pressControl('Site options');
 
   expect(
     screen.getByRole('button', { name: 'Remove from Home' }),

@@ -1,12 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildUser } from '../../dev/builders/accounts';
 import { buildManagedSite } from '../../dev/builders/sites';
+import { fillField, pressControl } from '../support/interactions';
 import {
   advanceTime,
   createLoggedInPhone,
   renderApp,
 } from '../support/renderApp';
-import { fillField, pressButton } from './interactions';
 
 let api;
 
@@ -17,7 +17,7 @@ async function fillNewSite(sites = []) {
   });
   api = phone.api;
   await renderApp(phone.device);
-  await pressButton('New site');
+  await pressControl('New site');
   await fillField('Site name', 'Lot 9');
   await fillField('Site address', '9 Mill Road');
 }
@@ -28,7 +28,7 @@ const listSentSites = () =>
 it('defaults to the creator’s e-mail and time zone, with nothing preselected', async () => {
   await fillNewSite();
 
-  await pressButton('Create site');
+  await pressControl('Create site');
 
   expect(listSentSites()).toMatchObject([
     {
@@ -44,7 +44,7 @@ it('shows another report address back before sending', async () => {
   await fillNewSite();
   await fillField('Report e-mail', 'office@example.com');
 
-  await pressButton('Create site');
+  await pressControl('Create site');
 
   expect(screen.getByText('office@example.com')).toBeVisible();
   expect(listSentSites()).toEqual([]);
@@ -53,11 +53,11 @@ it('shows another report address back before sending', async () => {
 it('sends picked and typed licence types', async () => {
   await fillNewSite();
   await userEvent.press(screen.getByRole('checkbox', { name: 'Forklift' }));
-  await pressButton('Add a licence');
+  await pressControl('Add a licence');
   await fillField('Licence name', ' Dogging ');
-  await pressButton('Add');
+  await pressControl('Add');
 
-  await pressButton('Create site');
+  await pressControl('Create site');
 
   expect(listSentSites()[0].requiredLicenceTypes).toEqual([
     'Forklift',
@@ -67,12 +67,12 @@ it('sends picked and typed licence types', async () => {
 
 it('takes a template’s set-up and keeps the typed name', async () => {
   await fillNewSite([buildManagedSite({ requiredLicenceTypes: ['Dogging'] })]);
-  await pressButton(/^Start from/);
+  await pressControl(/^Start from/);
   await userEvent.press(screen.getByRole('radio', { name: /Lot 4 Build/ }));
   await advanceTime(500);
 
-  await pressButton('Create site');
-  await pressButton('Yes, send reports here');
+  await pressControl('Create site');
+  await pressControl('Yes, send reports here');
 
   expect(listSentSites()).toMatchObject([
     {
@@ -86,7 +86,7 @@ it('takes a template’s set-up and keeps the typed name', async () => {
 it('keeps the form and says that it needs signal when offline', async () => {
   await fillNewSite();
 
-  await pressButton('Create site');
+  await pressControl('Create site');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^This needs signal/);
   expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Lot 9');
@@ -94,9 +94,9 @@ it('keeps the form and says that it needs signal when offline', async () => {
 
 it('retries with the same id', async () => {
   await fillNewSite();
-  await pressButton('Create site');
+  await pressControl('Create site');
 
-  await pressButton('Create site');
+  await pressControl('Create site');
 
   const [firstAttempt, secondAttempt] = listSentSites();
   expect(secondAttempt.id).toBe(firstAttempt.id);
@@ -108,7 +108,7 @@ it('saves details that were edited after a lost response', async () => {
     buildManagedSite({ name: 'First attempt' }),
   );
 
-  await pressButton('Create site');
+  await pressControl('Create site');
 
   expect(api.listRequests('put', '/sites/{siteId}')[0].body.name).toBe('Lot 9');
 });

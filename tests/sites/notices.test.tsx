@@ -1,8 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildNotice } from '../../dev/builders/notices';
 import { buildManagedSite } from '../../dev/builders/sites';
+import { refuseWith } from '../../dev/testing/fakeApi';
+import { fillField, pressControl } from '../support/interactions';
 import { createLoggedInPhone, renderApp } from '../support/renderApp';
-import { fillField, pressButton, refuseWith } from './interactions';
 
 const NOTICES_PATH = '/sites/{siteId}/notices';
 const NOTICE_PATH = '/notices/{noticeId}';
@@ -17,18 +18,18 @@ async function openNotices(texts = ['Rule A', 'Rule B']) {
     texts.map(text => buildNotice({ id: text, text })),
   );
   await renderApp(phone.device);
-  await pressButton(/Lot 4 Build/);
-  await pressButton(/Rules & notices/);
+  await pressControl(/Lot 4 Build/);
+  await pressControl(/Rules & notices/);
 }
 
 /** Saves an edit of Rule A after another manager has left the list as `latestNotices`. */
 async function saveConflictingEdit(refusal, latestNotices) {
   await openNotices();
-  await pressButton('Rule A');
+  await pressControl('Rule A');
   await fillField('Rule or notice', 'Local text');
   api.respondTo('get', NOTICES_PATH, () => latestNotices);
   api.respondTo('put', NOTICE_PATH, refusal);
-  await pressButton('Save');
+  await pressControl('Save');
 }
 
 const listShownTexts = () =>
@@ -37,8 +38,8 @@ const listShownTexts = () =>
 it('moves a notice without dragging', async () => {
   await openNotices();
 
-  await pressButton('Reorder: Rule B');
-  await pressButton('Move up');
+  await pressControl('Reorder: Rule B');
+  await pressControl('Move up');
 
   expect(api.listRequests('put', ORDER_PATH)[0].body).toEqual({
     previousNoticeIds: ['Rule A', 'Rule B'],
@@ -49,8 +50,8 @@ it('moves a notice without dragging', async () => {
 it('restores the order and says why when a move fails', async () => {
   await openNotices();
 
-  await pressButton('Reorder: Rule B');
-  await pressButton('Move up');
+  await pressControl('Reorder: Rule B');
+  await pressControl('Move up');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /^This needs signal/,
@@ -60,10 +61,10 @@ it('restores the order and says why when a move fails', async () => {
 
 it('refuses a notice of 1,001 characters and keeps it', async () => {
   await openNotices();
-  await pressButton('Add rule or notice');
+  await pressControl('Add rule or notice');
   await fillField('Rule or notice', 'a'.repeat(1001));
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     'Use 1,000 characters or fewer.',
@@ -73,13 +74,13 @@ it('refuses a notice of 1,001 characters and keeps it', async () => {
 
 it('saves text that was edited after a lost response', async () => {
   await openNotices();
-  await pressButton('Add rule or notice');
+  await pressControl('Add rule or notice');
   await fillField('Rule or notice', 'Second attempt');
   api.respondTo('post', NOTICES_PATH, ({ body }) =>
     buildNotice({ id: body.id, text: 'First attempt' }),
   );
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(api.listRequests('put', NOTICE_PATH)[0].body.text).toBe(
     'Second attempt',
@@ -101,7 +102,7 @@ describe('when another manager has edited the notice', () => {
   });
 
   it('replaces their version on a second save', async () => {
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(api.listRequests('put', NOTICE_PATH)[1].body).toMatchObject({
       text: 'Local text',
@@ -113,7 +114,7 @@ describe('when another manager has edited the notice', () => {
 it('adds a notice back after another manager has deleted it', async () => {
   await saveConflictingEdit(refuseWith(404, 'not_found'), []);
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(api.listRequests('post', NOTICES_PATH)[0].body.text).toBe(
     'Local text',
@@ -123,10 +124,10 @@ it('adds a notice back after another manager has deleted it', async () => {
 it('adds the ticked starter rules', async () => {
   const rule = 'Leads and tools must carry a current test tag.';
   await openNotices([]);
-  await pressButton('Pick from common rules');
+  await pressControl('Pick from common rules');
   await userEvent.press(screen.getByRole('checkbox', { name: rule }));
 
-  await pressButton('Add 1 rule');
+  await pressControl('Add 1 rule');
 
   expect(api.listRequests('post', NOTICES_PATH)).toMatchObject([
     { body: { text: rule } },
@@ -137,7 +138,7 @@ it('does not offer a starter rule that the site has', async () => {
   const rule = 'Hard hat, hi-vis and safety boots at all times.';
   await openNotices([rule]);
 
-  await pressButton('Pick from common rules');
+  await pressControl('Pick from common rules');
 
   expect(screen.getAllByRole('checkbox')).toHaveLength(9);
   expect(screen.queryByRole('checkbox', { name: rule })).toBeNull();

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildManagedSite, buildRevision } from '../../dev/builders/sites';
+import { refuseWith } from '../../dev/testing/fakeApi';
+import { fillField, pressControl } from '../support/interactions';
 import { createLoggedInPhone, renderApp } from '../support/renderApp';
-import { fillField, pressButton, refuseWith } from './interactions';
 
 function buildSiteWithSettings(settings, overrides = {}) {
   const site = buildManagedSite(overrides);
@@ -12,13 +13,13 @@ async function openManagedSite(site = buildManagedSite()) {
   const phone = await createLoggedInPhone({ sites: [site] });
   phone.api.respondTo('get', '/sites/{siteId}/revision', () => buildRevision());
   await renderApp(phone.device);
-  await pressButton(/Lot 4 Build/);
+  await pressControl(/Lot 4 Build/);
   return phone;
 }
 
 async function saveConflictingEdit() {
   const { api } = await openManagedSite();
-  await pressButton('Edit site');
+  await pressControl('Edit site');
   await fillField('Site name', 'Lot 5');
   api.respondTo('get', '/sites', () => [
     buildSiteWithSettings(
@@ -27,7 +28,7 @@ async function saveConflictingEdit() {
     ),
   ]);
   api.respondTo('put', '/sites/{siteId}', refuseWith(409, 'edit_conflict'));
-  await pressButton('Save');
+  await pressControl('Save');
   return api;
 }
 
@@ -40,9 +41,9 @@ it('shows the second manager what the first one changed', async () => {
 
 it('saves both managers’ edits after a conflict', async () => {
   const api = await saveConflictingEdit();
-  await pressButton('Check the form');
+  await pressControl('Check the form');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(api.listRequests('put', '/sites/{siteId}')[1].body).toMatchObject({
     name: 'Lot 5',
@@ -53,19 +54,19 @@ it('saves both managers’ edits after a conflict', async () => {
 
 it('asks before discarding an edit', async () => {
   await openManagedSite();
-  await pressButton('Edit site');
+  await pressControl('Edit site');
   await fillField('Site name', 'Lot 5');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });
 
 it('still asks before discarding an edit after a conflict', async () => {
   await saveConflictingEdit();
-  await pressButton('Check the form');
+  await pressControl('Check the form');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });
@@ -73,7 +74,7 @@ it('still asks before discarding an edit after a conflict', async () => {
 it('says why a site with records cannot be deleted', async () => {
   await openManagedSite(buildSiteWithSettings({ hasRecords: true }));
 
-  await pressButton('Edit site');
+  await pressControl('Edit site');
 
   expect(screen.queryByRole('button', { name: /Delete site/ })).toBeNull();
   expect(screen.getByText(/must be kept for 7 years/)).toBeVisible();
@@ -83,11 +84,11 @@ it('lets a manager replace a missing report address', async () => {
   const { api } = await openManagedSite(
     buildSiteWithSettings({ reportEmail: null }),
   );
-  await pressButton('Add address');
+  await pressControl('Add address');
   await fillField('Report e-mail', 'Office@Example.com');
 
-  await pressButton('Save');
-  await pressButton('Yes, send reports here');
+  await pressControl('Save');
+  await pressControl('Yes, send reports here');
 
   const [{ body }] = api.listRequests('put', '/sites/{siteId}');
   expect(body.reportEmail).toBe('office@example.com');
@@ -96,9 +97,9 @@ it('lets a manager replace a missing report address', async () => {
 it('shares the link with a request to induct before arriving', async () => {
   const { device } = await openManagedSite();
   device.sharing.shareText = jest.fn();
-  await pressButton('Share');
+  await pressControl('Share');
 
-  await pressButton('Share with trades');
+  await pressControl('Share with trades');
 
   expect(device.sharing.shareText).toHaveBeenCalledWith(
     expect.stringMatching(/before you arrive.*https:\/\/api.test\/s\/K7M4QX/s),
@@ -107,10 +108,10 @@ it('shares the link with a request to induct before arriving', async () => {
 
 it('ticks the checklist’s poster step once the code is shared', async () => {
   await openManagedSite(buildSiteWithSettings({ hasRecords: false }));
-  await pressButton(/Put up the gate poster/);
+  await pressControl(/Put up the gate poster/);
 
-  await pressButton('Share with trades');
-  await pressButton('Back');
+  await pressControl('Share with trades');
+  await pressControl('Back');
 
   expect(
     screen.getByRole('button', { name: /Put up the gate poster/ }),

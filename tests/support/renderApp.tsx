@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { buildTokens, buildUser } from '../../dev/builders/accounts';
 import { createFakeDevice } from '../../dev/device/fake/createFakeDevice';
@@ -43,13 +43,20 @@ export async function startSession(options?) {
   return { ...phone, session, onLoggedOut, stopSession: session.start() };
 }
 
-/** Launches the whole app. Unmounting and rendering again on the same `device` is a restart. */
+/** Renders the whole app. Unmounting and rendering again on the same `device` is a restart. */
 export async function renderApp(device) {
   render(
     <SafeAreaProvider initialMetrics={SCREEN_METRICS}>
       <App device={device} />
     </SafeAreaProvider>,
   );
+  await advanceTime(10);
+}
+
+/** Renders the app of a logged-in user, and resolves once Home has loaded its data. */
+export async function launchApp(device) {
+  await renderApp(device);
+  await screen.findByRole('tab', { name: 'Home' });
   await advanceTime(10);
 }
 

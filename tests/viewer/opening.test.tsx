@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildDocument } from '../../dev/builders/documents';
+import { pressControl } from '../support/interactions';
 import { advanceTime } from '../support/renderApp';
 import {
   completePageLoad,
   createViewerDevice,
   postPageEvents,
-  pressControl,
   renderViewer,
 } from './renderViewer';
 

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -97,10 +97,4 @@ export function completePageLoad({ pageCount = 1, bookmarks = [] } = {}) {
     { type: 'opened', pageCount, bookmarks },
     { type: 'firstPageRendered' },
   );
-}
-
-/** Also waits for any sheet to finish opening or closing. */
-export async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(500);
 }

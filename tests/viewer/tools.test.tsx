@@ -2,12 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildDocument } from '../../dev/builders/documents';
 import { describeSearchResult } from '../../src/services/viewer/useDocumentSearch';
 import { listAvailableTools } from '../../src/services/viewer/versions';
-import {
-  completePageLoad,
-  postPageEvents,
-  pressControl,
-  renderViewer,
-} from './renderViewer';
+import { pressControl } from '../support/interactions';
+import { completePageLoad, postPageEvents, renderViewer } from './renderViewer';
 
 const TWO_VERSIONS = {
   documents: [buildDocument({ version: 2 })],

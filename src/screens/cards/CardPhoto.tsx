@@ -8,13 +8,7 @@ import {
   useImageUri,
   type ImageSource,
 } from '../../services/media/useImageUri';
-import {
-  createThemedStyles,
-  radii,
-  sizes,
-  spacing,
-  useColors,
-} from '../../themes';
+import { createThemedStyles, radii, spacing, useColors } from '../../themes';
 
 const CARD_ASPECT_RATIO = 1.7;
 
@@ -69,7 +63,7 @@ export function CardPhoto({
           accessible={size === 'full'}
           aria-label={size === 'full' ? t('cards.photo.label') : undefined}
           source={{ uri }}
-          resizeMode={size === 'full' ? 'contain' : 'cover'}
+          resizeMode="contain"
           onError={() => setUndecodableUri(uri)}
           style={StyleSheet.absoluteFill}
         />
@@ -105,5 +99,5 @@ const useStyles = createThemedStyles(colors => ({
     aspectRatio: CARD_ASPECT_RATIO,
     paddingHorizontal: spacing.md,
   },
-  thumbnail: { width: sizes.tile, height: sizes.tile },
+  thumbnail: { width: 72, height: 48, borderRadius: 8 },
 }));

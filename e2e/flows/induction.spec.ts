@@ -221,11 +221,12 @@ test.describe('induction', { tag: '@induction' }, () => {
     });
     const page = await openApp(worker);
     await getButton(page, 'Sign in to site').click();
-    await expect(getText(page, 'New version. Open it.')).toBeVisible();
+    const prompt = getText(page, 'Site safety plan has a new version');
+    await expect(prompt).toBeVisible();
 
-    await viewDocument(page);
+    await viewDocument(page, 'Open');
 
-    await expect(getText(page, 'New since your induction')).toBeHidden();
+    await expect(prompt).toBeHidden();
     await expect
       .poll(() =>
         worker.api.get('/sites/{siteId}/outstanding-requirements', {

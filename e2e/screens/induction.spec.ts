@@ -208,13 +208,21 @@ test('updates since the induction', async ({
   });
   const page = await openApp(worker);
   await getButton(page, 'Sign in to site').click();
-  await expect(getText(page, 'New since your induction')).toBeVisible();
+  await expect(getText(page, '3 updates since your induction')).toBeVisible();
+  await captureScreen(page, 'induction-updates-banner');
+
+  await getButton(page, 'View').click();
   await captureScreen(page, 'induction-updates');
 
-  await getButton(page, /^Rules and notices/).click();
+  await getButton(page, /^2 notices/).click();
   await captureScreen(page, 'induction-updates-notices');
 
   await getButton(page, 'I have read these').click();
   await getButton(page, /^Working at heights/).click();
   await captureScreen(page, 'induction-updates-licence');
+
+  await fillCard(page, LICENCE);
+  await getButton(page, 'Send to site').click();
+  await viewDocument(page);
+  await captureScreen(page, 'induction-updates-done');
 });

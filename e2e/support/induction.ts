@@ -11,6 +11,7 @@ import {
 } from '../../dev/sampleImages/signature';
 import { testLogins } from '../../dev/testLogins';
 import { pickDateOrTime } from './attendance';
+import { waitForRenderedDocument } from './documents';
 import { chooseFiles, getButton, getText, getTextField } from './phone';
 import { enterSiteCode } from './sites';
 
@@ -65,10 +66,10 @@ export async function acknowledgeRules(page: Page) {
 /** Opens the document, waits until it has rendered, and returns from the viewer. */
 export async function viewDocument(
   page: Page,
-  title = REQUIRED_DOCUMENT_TITLE,
+  buttonName = REQUIRED_DOCUMENT_TITLE,
 ) {
-  await page.getByRole('button', { name: title }).click();
-  await expect(getButton(page, 'Rotate')).toBeEnabled();
+  await page.getByRole('button', { name: buttonName }).click();
+  await waitForRenderedDocument(page);
   await getButton(page, 'Back').click();
 }
 

@@ -6,6 +6,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ContactKind } from '../services/auth/contacts';
 import type { DocumentCategory } from '../services/documents/documentKinds';
+import type { DocumentReference } from '../services/viewer/useViewedDocument';
 
 export type TabParams = {
   Home: undefined;
@@ -44,6 +45,7 @@ export type StackParams = {
 
   // Induction
   Induction: SiteParams;
+  SiteUpdates: SiteParams;
   ChangedNotices: SiteParams;
   RequiredLicence: SiteParams & { licenceType: string };
   SavedCards: undefined;
@@ -79,7 +81,7 @@ export type StackParams = {
   DocumentEditor: SiteParams & { documentId: string };
 
   // The viewer shows the current version unless it is given `versionId`.
-  DocumentViewer: SiteParams & { documentId: string; versionId?: string };
+  DocumentViewer: DocumentReference;
 };
 
 export type ScreenProps<Name extends keyof StackParams> =

@@ -7,14 +7,14 @@ import {
 } from '../../src/services/documents/documentFiles';
 import { startSession } from '../support/renderApp';
 
-const plan = buildDocument();
+const plan = { ...buildDocument(), documentId: 'document-1' };
 
 it('downloads a saved file only once', async () => {
   const { session, device } = await startSession();
   const requestedMediaIds = installFakeDownloads(device, [plan]);
-  await saveDocumentFile(session, plan.siteId, plan);
+  await saveDocumentFile(session, plan);
 
-  await saveDocumentFile(session, plan.siteId, plan);
+  await saveDocumentFile(session, plan);
 
   expect(requestedMediaIds).toEqual([plan.mediaId]);
 });
@@ -23,7 +23,7 @@ it('keeps nothing of a download that is shorter than the file', async () => {
   const { session, device } = await startSession();
   installFakeDownloads(device, [{ ...plan, sizeBytes: 100 }]);
 
-  const result = saveDocumentFile(session, plan.siteId, plan);
+  const result = saveDocumentFile(session, plan);
 
   await expect(result).rejects.toBeInstanceOf(NetworkError);
   expect(session.cacheStore.get(savedFilesKey)).toEqual({});
@@ -33,9 +33,9 @@ it('keeps nothing of a download that is shorter than the file', async () => {
 it('downloads a saved file again when it has gone from the disk', async () => {
   const { session, device } = await startSession();
   installFakeDownloads(device, [plan]);
-  await device.files.remove(await saveDocumentFile(session, plan.siteId, plan));
+  await device.files.remove(await saveDocumentFile(session, plan));
 
-  const path = await saveDocumentFile(session, plan.siteId, plan);
+  const path = await saveDocumentFile(session, plan);
 
   expect(device.fileContentsByPath.get(path)).toHaveLength(plan.sizeBytes);
 });
@@ -44,7 +44,7 @@ it('saves under a relative path, which survives a change of the base directory',
   const { session, device, user } = await startSession();
   installFakeDownloads(device, [plan]);
 
-  const path = await saveDocumentFile(session, plan.siteId, plan);
+  const path = await saveDocumentFile(session, plan);
 
   expect(path).toBe(`users/${user.id}/cache/documents/${plan.mediaId}.pdf`);
 });

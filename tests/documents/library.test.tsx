@@ -112,3 +112,53 @@ it('removes the saved copies of a site from which the user is blocked', async ()
 
   expect(device.fileContentsByPath.size).toBe(0);
 });
+
+describe('at launch', () => {
+  /** Restarts the app while the API serves `documents`, which Save all then downloads. */
+  async function syncDocuments({ api, device }, documents) {
+    api.respondTo('get', '/sites/{siteId}/documents', () => documents);
+    installFakeDownloads(device, documents);
+    await restartApp(device);
+  }
+
+  function listFileNames({ fileContentsByPath }) {
+    return [...fileContentsByPath.keys()].map(path => path.split('/').at(-1));
+  }
+
+  it('removes the saved copy of a deleted document', async () => {
+    const phone = await renderPlans();
+    await pressControl('Save all');
+    await syncDocuments(phone, [spec]);
+
+    await restartApp(phone.device);
+
+    expect(listFileNames(phone.device)).toEqual(['media-of-spec-v1.pdf']);
+  });
+
+  it('keeps only the two newest saved versions of a document', async () => {
+    const phone = await renderPlans([plan]);
+    await pressControl('Save all');
+    await syncDocuments(phone, [buildDocument({ id: 'plan', version: 2 })]);
+    await syncDocuments(phone, [buildDocument({ id: 'plan', version: 3 })]);
+
+    await restartApp(phone.device);
+
+    expect(listFileNames(phone.device)).toEqual([
+      'media-of-plan-v2.pdf',
+      'media-of-plan-v3.pdf',
+    ]);
+  });
+
+  it('keeps a superseded copy while no later version is saved', async () => {
+    const { api, device } = await renderPlans([plan]);
+    await pressControl('Save all');
+    api.respondTo('get', '/sites/{siteId}/documents', () => [
+      buildDocument({ id: 'plan', version: 5 }),
+    ]);
+    await restartApp(device);
+
+    await restartApp(device);
+
+    expect(listFileNames(device)).toEqual(['media-of-plan-v1.pdf']);
+  });
+});

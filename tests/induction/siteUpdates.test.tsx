@@ -31,7 +31,7 @@ async function renderSiteDetail(
 }
 
 async function acknowledgeChangedNotices() {
-  await pressControl(/1 is new or changed/);
+  await pressControl('Read');
   await pressControl('I have read these');
 }
 
@@ -59,7 +59,7 @@ it('hides a prompt while its acknowledgement is still in the outbox', async () =
   await acknowledgeChangedNotices();
 
   expect(await screen.findByText('My induction')).toBeOnTheScreen();
-  expect(screen.queryByText('New since your induction')).toBeNull();
+  expect(screen.queryByText('1 notice is new or changed')).toBeNull();
 });
 
 it('acknowledges a required version that was opened elsewhere', async () => {
@@ -82,7 +82,7 @@ it('sends a newly required licence from the saved card with no typing', async ()
     { licenceTypes: ['Forklift'] },
     { savedCards },
   );
-  await pressControl(/^Forklift/);
+  await pressControl('Add');
   await screen.findByDisplayValue('LF 4471');
 
   await pressControl('Send to site');
@@ -93,4 +93,36 @@ it('sends a newly required licence from the saved card with no typing', async ()
     number: 'LF 4471',
     sourceMediaId: 'saved-photo-1',
   });
+});
+
+it('shows no prompt when every required version has been opened', async () => {
+  await renderSiteDetail(
+    {
+      documents: [
+        buildRevisionDocument({ id: 'plan', versionId: 'plan-v1' }),
+        buildRevisionDocument({ id: 'map', versionId: 'map-v1' }),
+      ],
+    },
+    {
+      documents: ['plan', 'map'].map(id =>
+        buildDocument({ id, isOpened: true }),
+      ),
+    },
+  );
+
+  expect(screen.queryByText(/is now required|updates since/)).toBeNull();
+});
+
+it('lists several updates behind one banner', async () => {
+  await renderSiteDetail({
+    documents: [buildRevisionDocument({ versionNumber: 2 })],
+    licenceTypes: ['Forklift'],
+  });
+
+  await pressControl('View');
+
+  expect(
+    await screen.findByText('Site safety plan has a new version'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Forklift is now required')).toBeOnTheScreen();
 });

@@ -66,14 +66,18 @@ export async function renderInduction({
   if (cardEdits) {
     await fillDraft(phone.session, cardEdits);
   }
+  await resumeInduction(phone, step);
+  return phone;
+}
+
+/** Launches the app on a phone from `startInductionSession`. */
+export async function resumeInduction(phone, step) {
   updateDraft(phone.session, uninductedSite.id, { step });
   phone.stopSession();
-
   await renderApp(phone.device);
   await pressControl(/Lot 4 Build/);
   await pressControl('Resume induction');
   await screen.findByText(/^Step \d of 6$/);
-  return phone;
 }
 
 export function refuseInduction(api, code, field) {

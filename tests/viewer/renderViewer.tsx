@@ -30,12 +30,8 @@ export function createViewerDevice() {
   return device;
 }
 
-/** Opens the first of `documents` in the viewer screen. The test plays the part of the viewer page. */
-export async function renderViewer({
-  documents = [buildDocument()],
-  earlierVersions = [],
-  device = createViewerDevice(),
-} = {}) {
+/** Returns a list that collects the commands that the app sends to the viewer page. */
+export function installFakeViewerPage(device) {
   const commands = [];
   device.components.ViewerWebView = function FakeWebView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({
@@ -43,6 +39,16 @@ export async function renderViewer({
     }));
     return <View testID="web-view" {...props} />;
   };
+  return commands;
+}
+
+/** Opens the first of `documents` in the viewer screen. The test plays the part of the viewer page. */
+export async function renderViewer({
+  documents = [buildDocument()],
+  earlierVersions = [],
+  device = createViewerDevice(),
+} = {}) {
+  const commands = installFakeViewerPage(device);
   const { api, session } = await startSession({ device, sites: [buildSite()] });
   api.respondTo('get', '/sites/{siteId}/documents', () => documents);
   api.respondTo(

@@ -36,7 +36,7 @@ it.each([
   (_description, overrides, expected) => {
     const document = buildDocument(overrides);
 
-    expect(listAvailableTools(document, document, [document])).toEqual(
+    expect(listAvailableTools(document.category, document, [document])).toEqual(
       expected,
     );
   },

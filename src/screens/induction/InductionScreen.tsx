@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,8 +21,6 @@ import {
   useUnsentInduction,
 } from '../../services/induction/inductionStatus';
 import { useSession } from '../../services/session/SessionContext';
-import { useRevisionQuery } from '../../services/sites/siteHooks';
-import { buildInductionPreparationQuery } from '../../services/sites/siteLookup';
 import type { Site, SiteRevision } from '../../services/sites/siteQueries';
 import { QueryContent } from '../common/QueryContent';
 import { withSite, type SiteScreenProps } from '../common/withSite';
@@ -33,6 +30,7 @@ import { DocumentsStep } from './steps/DocumentsStep';
 import { RulesStep } from './steps/RulesStep';
 import { SignatureStep } from './steps/SignatureStep';
 import { SummaryStep } from './steps/SummaryStep';
+import { useInductionRevision } from './useInductionRevision';
 
 const componentsByStep: Record<InductionStep, ComponentType> = {
   rules: RulesStep,
@@ -47,12 +45,7 @@ export const InductionScreen = withSite(InductionLoader);
 
 function InductionLoader({ site }: SiteScreenProps<'Induction'>) {
   const { t } = useTranslation();
-  const revisionQuery = useRevisionQuery(site.id);
-  // A manager arrives without a code lookup, and a resumed draft may need newer files.
-  useQuery({
-    ...buildInductionPreparationQuery(useSession(), site),
-    enabled: revisionQuery.isSuccess,
-  });
+  const { revision, revisionQuery } = useInductionRevision(site);
 
   const header = <ScreenHeader backKind="close" title={site.name} />;
   if (site.status === 'archived' || site.membership.isBlocked) {
@@ -68,8 +61,8 @@ function InductionLoader({ site }: SiteScreenProps<'Induction'>) {
       </Screen>
     );
   }
-  if (revisionQuery.data) {
-    return <CurrentStep site={site} revision={revisionQuery.data} />;
+  if (revision) {
+    return <CurrentStep site={site} revision={revision} />;
   }
   const skeleton = (
     <>

@@ -28,8 +28,7 @@ function DocumentViewer({
   navigation,
 }: SiteScreenProps<'DocumentViewer'>) {
   const { t } = useTranslation();
-  const { documentId, versionId } = route.params;
-  const { viewed, query } = useViewedDocument(site.id, documentId, versionId);
+  const { viewed, query } = useViewedDocument(route.params);
   const [reloadCount, setReloadCount] = useState(0);
 
   if (!viewed) {
@@ -61,7 +60,7 @@ function DocumentViewer({
         openVersion: version =>
           navigation.setParams({ versionId: version.versionId }),
         openDocument: ({ id }) =>
-          navigation.setParams({ documentId: id, versionId: undefined }),
+          navigation.replaceParams({ siteId: site.id, documentId: id }),
         reloadVersion: () => setReloadCount(reloadCount + 1),
       }}
     >

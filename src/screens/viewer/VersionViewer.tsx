@@ -1,11 +1,9 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Banner, Screen } from '../../components';
+import { Screen } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { formatVersionName } from '../../services/documents/documentTitles';
 import { useViewerFiles } from '../../services/viewer/useViewerFiles';
 import { DocumentView } from './DocumentView';
+import { OutdatedVersionBanner } from './OutdatedVersionBanner';
 import {
   ComparisonDownloadStatus,
   VersionDownloadStatus,
@@ -16,14 +14,13 @@ import { ViewerHeader } from './ViewerHeader';
 
 /** One version of a document, from its download to its display. */
 export function VersionViewer() {
-  const { t } = useTranslation();
-  const { site, version, currentVersion, openVersion } = useViewer();
+  const { document, version } = useViewer();
   const versionsSheet = useDisclosure();
   const [activeTool, setActiveTool] = useState<ActiveTool | null>(null);
   const counterpart =
     activeTool?.name === 'compare' ? activeTool.counterpart : undefined;
   const { files, download, counterpartDownload } = useViewerFiles(
-    site.id,
+    document,
     version,
     counterpart,
   );
@@ -38,19 +35,7 @@ export function VersionViewer() {
         />
       }
     >
-      {version.versionId !== currentVersion.versionId && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          message={t('viewer.superseded')}
-          action={{
-            label: t('viewer.openVersion', {
-              name: formatVersionName(currentVersion),
-            }),
-            onPress: () => openVersion(currentVersion),
-          }}
-        />
-      )}
+      <OutdatedVersionBanner />
       {!download.uri && <VersionDownloadStatus download={download} />}
       {download.uri && counterpart && !files ? (
         <ComparisonDownloadStatus

@@ -31,10 +31,11 @@ export function ViewerHeader({ filePath, onShowVersions }: ViewerHeaderProps) {
   const { site, document, version, currentVersion, checkedAt } = viewer;
   const saveCopy = useSaveCopy(viewer);
   const time = formatRecentTime(checkedAt, site.timeZone, useNow());
+  const isCurrent =
+    !viewer.isDeleted && version.versionId === currentVersion.versionId;
   const status = joinDetails(
     formatVersionName(version),
-    version.versionId === currentVersion.versionId &&
-      t('viewer.currentAt', { time }),
+    isCurrent && t('viewer.currentAt', { time }),
   );
   const saveButton = filePath !== undefined && (
     <IconButton

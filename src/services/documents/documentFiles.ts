@@ -7,11 +7,12 @@ import { createRecordId } from '../../utils/ids';
 
 export type DocumentFile = Pick<
   Schemas['DocumentVersion'],
-  'mediaId' | 'mimeType' | 'sizeBytes'
+  'version' | 'mediaId' | 'mimeType' | 'sizeBytes'
 >;
 
-interface SavedFile extends DocumentFile {
+export interface SavedFile extends DocumentFile {
   siteId: string;
+  documentId: string;
 }
 
 /** The index of complete downloads, by media id. Lists read it instead of the file system. */
@@ -30,14 +31,13 @@ export function sumFileSizes(files: DocumentFile[]): number {
   return files.reduce((total, file) => total + file.sizeBytes, 0);
 }
 
-/** Downloads `file` unless it is already on the phone, and resolves to its path. */
+/** Downloads the file unless it is already on the phone, and resolves to its path. */
 export async function saveDocumentFile(
   services: UserServices,
-  siteId: string,
-  { mediaId, mimeType, sizeBytes }: DocumentFile,
+  { siteId, documentId, version, mediaId, mimeType, sizeBytes }: SavedFile,
   transferOptions?: TransferOptions,
 ): Promise<string> {
-  const file = { siteId, mediaId, mimeType, sizeBytes };
+  const file = { siteId, documentId, version, mediaId, mimeType, sizeBytes };
   const path = getSavedFilePath(services, file);
   if (!(await services.device.files.exists(path))) {
     await downloadWholeFile(services, file, path, transferOptions);

@@ -61,7 +61,8 @@ async function saveDocuments(
       return;
     }
     try {
-      await saveDocumentFile(services, document.siteId, document, { signal });
+      const file = { ...document, documentId: document.id };
+      await saveDocumentFile(services, file, { signal });
       if (document.thumbnailMediaId) {
         await cacheImage(services, document.thumbnailMediaId);
       }

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../session/SessionContext';
 import { saveDocumentFile, type DocumentFile } from './documentFiles';
+import type { SiteDocument } from './documentQueries';
 
 interface Download {
   mediaId?: string;
@@ -17,12 +18,12 @@ const NOT_STARTED: Download = { progress: 0 };
 
 /** Gives the saved copy of `file`, downloading it first if needed. It waits while `file` is undefined. */
 export function useDocumentFile(
-  siteId: string,
+  { id: documentId, siteId }: Pick<SiteDocument, 'id' | 'siteId'>,
   file: DocumentFile | undefined,
 ) {
   const session = useSession();
   const isOnline = useIsOnline();
-  const { mediaId, mimeType, sizeBytes } = file ?? {};
+  const mediaId = file?.mediaId;
   const [latestDownload, setDownload] = useState(NOT_STARTED);
   const [cancelledMediaId, setCancelledMediaId] = useState<string>();
   const download =
@@ -30,30 +31,33 @@ export function useDocumentFile(
   const isCancelled = mediaId !== undefined && mediaId === cancelledMediaId;
   const isStopped = isCancelled || download.error !== undefined;
 
-  useEffect(() => {
-    if (!mediaId || !mimeType || sizeBytes === undefined || isStopped) {
+  const startDownload = useEffectEvent(async (signal: AbortSignal) => {
+    if (!file || isStopped) {
       return;
     }
-    const controller = new AbortController();
-    const { signal } = controller;
     function reportState(state: Download) {
       if (!signal.aborted) {
         setDownload({ ...state, mediaId });
       }
     }
-    saveDocumentFile(
-      session,
-      siteId,
-      { mediaId, mimeType, sizeBytes },
-      { signal, onProgress: progress => reportState({ progress }) },
-    )
-      .then(async path => {
-        const uri = await session.device.files.getUri(path);
-        reportState({ progress: 1, path, uri });
-      })
-      .catch((error: unknown) => reportState({ progress: 0, error }));
+    try {
+      const path = await saveDocumentFile(
+        session,
+        { ...file, siteId, documentId },
+        { signal, onProgress: progress => reportState({ progress }) },
+      );
+      const uri = await session.device.files.getUri(path);
+      reportState({ progress: 1, path, uri });
+    } catch (error) {
+      reportState({ progress: 0, error });
+    }
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    startDownload(controller.signal);
     return () => controller.abort();
-  }, [session, siteId, mediaId, mimeType, sizeBytes, isStopped]);
+  }, [mediaId, isStopped]);
 
   // A failed download starts again when the connection returns.
   useEffect(() => {

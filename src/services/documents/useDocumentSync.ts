@@ -7,11 +7,12 @@ import type { Site } from '../sites/siteQueries';
 import { useStoredValue } from '../storage/useStoredValue';
 import { removeSavedFiles } from './documentFiles';
 import { buildDocumentsQuery } from './documentQueries';
+import { removeObsoleteFiles } from './removeObsoleteFiles';
 import { buildSiteDownloadQuery, syncedSiteIdsKey } from './siteDownloads';
 
 const CHECK_INTERVAL_MS = 10 * MINUTE_MS;
 
-/** Keeps each "Save all" site current, and removes the files of a site that the user has lost. */
+/** Keeps each "Save all" site current, and removes the files that are obsolete or inaccessible. */
 export function useDocumentSync(): void {
   const session = useSession();
   const sites = useSitesQuery().data;
@@ -34,6 +35,10 @@ export function useDocumentSync(): void {
       ),
     ),
   });
+
+  useEffect(() => {
+    removeObsoleteFiles(session);
+  }, [session]);
 
   useEffect(() => {
     if (sites) {

@@ -1,6 +1,7 @@
 import type { SignaturePoint } from '../../device';
 import type { CardEdits } from '../cards/cardInput';
 import type { UserServices } from '../session/UserServices';
+import type { SiteRevision } from '../sites/siteQueries';
 import type { StorageKey } from '../storage/JsonStore';
 
 export const INDUCTION_STEPS = [
@@ -47,6 +48,13 @@ export const draftsKey: StorageKey<Record<string, InductionDraft | undefined>> =
     defaultValue: {},
   };
 
+/** The newest revision whose safety documents are all on the phone. Like them, it is in the cache. */
+export function getPreparedRevisionKey(
+  siteId: string,
+): StorageKey<SiteRevision | null> {
+  return { name: `induction.preparedRevision.${siteId}`, defaultValue: null };
+}
+
 export function getDraftDirectory(
   { directories }: UserServices,
   siteId: string,
@@ -81,5 +89,6 @@ export async function deleteDraft(
     ...drafts,
     [siteId]: undefined,
   }));
+  services.cacheStore.remove(getPreparedRevisionKey(siteId));
   await services.device.files.remove(getDraftDirectory(services, siteId));
 }

@@ -1,10 +1,18 @@
 import { buildSavedCardsQuery } from '../cards/cardQueries';
 import { findCardOfType } from '../cards/cardTypes';
 import { saveDocumentFile } from '../documents/documentFiles';
-import { buildDocumentsQuery } from '../documents/documentQueries';
+import {
+  buildDocumentsQuery,
+  buildVersionsQuery,
+} from '../documents/documentQueries';
 import { cacheImage } from '../media/imageCache';
 import type { UserServices } from '../session/UserServices';
-import { buildRevisionQuery, type Site } from '../sites/siteQueries';
+import {
+  buildRevisionQuery,
+  type Site,
+  type SiteRevision,
+} from '../sites/siteQueries';
+import { getPreparedRevisionKey } from './inductionDrafts';
 
 /** Downloads all that the site's induction needs, so that it can be finished offline. */
 export async function prepareInduction(
@@ -20,15 +28,26 @@ export async function prepareInduction(
   const prefilledCards = [null, ...revision.requiredLicenceTypes].flatMap(
     licenceType => findCardOfType(savedCards, licenceType) ?? [],
   );
-
-  // One at a time, and the server lists required ones first, in case the connection is lost.
-  async function saveDocuments() {
-    for (const document of revision.safetyDocuments) {
-      await saveDocumentFile(services, site.id, document);
-    }
-  }
   await Promise.all([
-    saveDocuments(),
+    saveRevision(services, site.id, revision),
     ...prefilledCards.map(card => cacheImage(services, card.photoMediaId)),
   ]);
+}
+
+async function saveRevision(
+  services: UserServices,
+  siteId: string,
+  revision: SiteRevision,
+): Promise<void> {
+  const { api, cacheStore, queryClient } = services;
+  // One at a time, and the server lists required ones first, in case the connection is lost.
+  for (const document of revision.safetyDocuments) {
+    const { id: documentId, versionNumber: version } = document;
+    await Promise.all([
+      saveDocumentFile(services, { ...document, siteId, documentId, version }),
+      // The viewer reads this list once the document has been superseded or deleted.
+      queryClient.fetchQuery(buildVersionsQuery(api, siteId, documentId)),
+    ]);
+  }
+  cacheStore.set(getPreparedRevisionKey(siteId), revision);
 }

@@ -1,16 +1,27 @@
 import { useQuery } from '@tanstack/react-query';
+import { isRefusal } from '../api/errors';
+import { filterByCategory } from '../documents/documentKinds';
 import {
   buildDocumentsQuery,
   buildVersionsQuery,
   type DocumentVersion,
   type SiteDocument,
 } from '../documents/documentQueries';
-import { isRefusal } from '../api/errors';
 import { useSession } from '../session/SessionContext';
 import { mergeVersions } from './versions';
 
+export interface DocumentReference {
+  siteId: string;
+  documentId: string;
+  /** Defaults to the current version. */
+  versionId?: string;
+  /** Pass this for a safety document of a site revision, which stays readable after deletion. */
+  titleInRevision?: string;
+}
+
 export interface ViewedDocument {
-  document: SiteDocument;
+  document: Pick<SiteDocument, 'id' | 'siteId' | 'title' | 'category'>;
+  isDeleted: boolean;
   /** The documents of the same category, including this one, in list order. */
   siblings: SiteDocument[];
   version: DocumentVersion;
@@ -22,35 +33,37 @@ export interface ViewedDocument {
 }
 
 /** While `viewed` is null, `query` is the one whose state says why. */
-export function useViewedDocument(
-  siteId: string,
-  documentId: string,
-  versionId?: string,
-) {
+export function useViewedDocument(reference: DocumentReference) {
+  const { siteId, documentId, versionId } = reference;
   const { api } = useSession();
   const documentsQuery = useQuery(buildDocumentsQuery(api, siteId));
   const versionsQuery = useQuery(buildVersionsQuery(api, siteId, documentId));
 
   const documents = documentsQuery.data ?? [];
-  const document = documents.find(({ id }) => id === documentId);
-  if (!document || isRefusal(documentsQuery.error)) {
+  const listedDocument = documents.find(({ id }) => id === documentId);
+  const document = listedDocument ?? buildDeletedDocument(reference);
+  if (!document || !documentsQuery.data || isRefusal(documentsQuery.error)) {
     return { viewed: null, query: documentsQuery };
   }
 
-  const versions = mergeVersions(document, versionsQuery.data ?? []);
-  const [currentVersion = document] = versions;
+  const loadedVersions = versionsQuery.data ?? [];
+  const versions = listedDocument
+    ? mergeVersions(listedDocument, loadedVersions)
+    : loadedVersions;
+  const [currentVersion] = versions;
   const version = versionId
     ? versions.find(candidate => candidate.versionId === versionId)
     : currentVersion;
-  if (!version) {
+  if (!currentVersion || !version) {
     return { viewed: null, query: versionsQuery };
   }
 
   const viewed: ViewedDocument = {
     document,
-    siblings: documents.filter(
-      ({ category }) => category === document.category,
-    ),
+    isDeleted: !listedDocument,
+    siblings: listedDocument
+      ? filterByCategory(documents, document.category)
+      : [],
     version,
     currentVersion,
     versions,
@@ -60,4 +73,14 @@ export function useViewedDocument(
     ),
   };
   return { viewed, query: documentsQuery };
+}
+
+function buildDeletedDocument({
+  siteId,
+  documentId,
+  titleInRevision,
+}: DocumentReference): ViewedDocument['document'] | undefined {
+  return titleInRevision === undefined
+    ? undefined
+    : { id: documentId, siteId, title: titleInRevision, category: 'safety' };
 }

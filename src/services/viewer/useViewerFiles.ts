@@ -1,17 +1,18 @@
 import type { DocumentVersion } from '../documents/documentQueries';
 import { useDocumentFile } from '../documents/useDocumentFile';
+import type { ViewedDocument } from './useViewedDocument';
 import type { ViewerFiles } from './useViewerPage';
 
 export type Download = ReturnType<typeof useDocumentFile>;
 
 /** Downloads `version`, and `counterpart` for a comparison. `files` is null until both are saved. */
 export function useViewerFiles(
-  siteId: string,
+  document: ViewedDocument['document'],
   version: DocumentVersion,
   counterpart: DocumentVersion | undefined,
 ) {
-  const download = useDocumentFile(siteId, version);
-  const counterpartDownload = useDocumentFile(siteId, counterpart);
+  const download = useDocumentFile(document, version);
+  const counterpartDownload = useDocumentFile(document, counterpart);
 
   function getFiles(): ViewerFiles | null {
     const viewedUri = download.uri;

@@ -1,3 +1,4 @@
+import type { DocumentCategory } from '../documents/documentKinds';
 import type {
   DocumentVersion,
   SiteDocument,
@@ -39,7 +40,7 @@ export function orderComparison(
 }
 
 export function listAvailableTools(
-  { category }: SiteDocument,
+  category: DocumentCategory,
   version: DocumentVersion,
   versions: DocumentVersion[],
 ): ToolName[] {

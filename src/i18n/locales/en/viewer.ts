@@ -9,6 +9,7 @@ export const viewer = {
   removed: {
     title: 'This document is no longer available',
     message: 'The site manager has removed it. Go back for the current list.',
+    banner: 'The site manager has removed this document',
   },
   download: {
     title: 'Downloading {{name}}',

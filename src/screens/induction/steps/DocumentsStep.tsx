@@ -9,10 +9,10 @@ import {
   ListCard,
   ListRow,
 } from '../../../components';
-import { useStackNavigation } from '../../../navigation/routes';
 import type { Schemas } from '../../../services/api/types';
 import { joinDetails } from '../../../utils/text';
 import { useInduction } from '../InductionContext';
+import { useOpenRevisionDocument } from '../useOpenRevisionDocument';
 import { StepScreen } from './StepScreen';
 
 export function DocumentsStep() {
@@ -51,9 +51,9 @@ export function DocumentsStep() {
 
 function DocumentRow({ document }: { document: Schemas['RevisionDocument'] }) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const { site, answers } = useInduction();
-  const { id: documentId, versionId, required } = document;
+  const openDocument = useOpenRevisionDocument(site.id);
+  const { id: documentId, required } = document;
   const isPdf = document.mimeType === 'application/pdf';
   const rowProps = {
     title: document.title,
@@ -63,12 +63,7 @@ function DocumentRow({ document }: { document: Schemas['RevisionDocument'] }) {
         : t('induction.documents.image'),
       !required && t('induction.documents.optional'),
     ),
-    onPress: () =>
-      navigation.navigate('DocumentViewer', {
-        siteId: site.id,
-        documentId,
-        versionId,
-      }),
+    onPress: () => openDocument(document),
   };
 
   if (answers.openedDocumentIds.includes(documentId)) {

@@ -59,6 +59,7 @@ export function AcknowledgedItems({ site, evidence }: AcknowledgedItemsProps) {
               siteId: site.id,
               documentId: id,
               versionId,
+              titleInRevision: title,
             })
           }
         />

@@ -14,7 +14,7 @@ export function DocumentStepper() {
     return null;
   }
   const { category } = document;
-  const index = siblings.indexOf(document);
+  const index = siblings.findIndex(({ id }) => id === document.id);
   const previousDocument = siblings[index - 1];
   const nextDocument = siblings[index + 1];
   return (

@@ -48,7 +48,7 @@ export function Toolbar({
         { paddingBottom },
       ]}
     >
-      {listAvailableTools(document, version, versions).map(name => {
+      {listAvailableTools(document.category, version, versions).map(name => {
         const isActive = name === activeToolName;
         const isToggle = TOGGLED_TOOLS.includes(name);
         const color = isActive ? 'success' : 'textSecondary';

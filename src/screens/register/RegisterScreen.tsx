@@ -8,16 +8,19 @@ import {
 } from '../../components';
 import { useLiveBoard } from '../../services/register/boardHooks';
 import { useHistoryFilter } from '../../services/register/historyHooks';
-import { withSite, type SiteScreenProps } from '../common/withSite';
+import {
+  withManagedSite,
+  type ManagedSiteScreenProps,
+} from '../common/withManagedSite';
 import { BoardTab } from './board/BoardTab';
 import { ExportButton } from './history/ExportButton';
 import { HistoryView } from './history/HistoryView';
 
-export const RegisterScreen = withSite(function Register({
+export const RegisterScreen = withManagedSite(function Register({
   site,
   route,
   navigation,
-}: SiteScreenProps<'Register'>) {
+}: ManagedSiteScreenProps<'Register'>) {
   const { t } = useTranslation();
   const liveBoard = useLiveBoard(site.id);
   const filterState = useHistoryFilter(site.id, site.timeZone);

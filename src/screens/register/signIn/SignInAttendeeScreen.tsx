@@ -10,15 +10,18 @@ import { useNow } from '../../../hooks/useNow';
 import { attendeeKinds } from '../../../services/register/attendeeSchema';
 import { formatTime } from '../../../utils/time';
 import { DiscardEditsGuard } from '../../common/DiscardEditsGuard';
-import { withSite, type SiteScreenProps } from '../../common/withSite';
+import {
+  withManagedSite,
+  type ManagedSiteScreenProps,
+} from '../../common/withManagedSite';
 import { MemberField } from './MemberField';
 import { ReasonField } from './ReasonField';
 import { useAttendeeForm } from './useAttendeeForm';
 import { VisitorFields } from './VisitorFields';
 
-export const SignInAttendeeScreen = withSite(function SignInAttendee({
+export const SignInAttendeeScreen = withManagedSite(function SignInAttendee({
   site,
-}: SiteScreenProps<'SignInAttendee'>) {
+}: ManagedSiteScreenProps<'SignInAttendee'>) {
   const { t } = useTranslation();
   const time = formatTime(useNow(), site.timeZone);
   const { form, submit, isSaving, hasUnsavedEdits } = useAttendeeForm(site);

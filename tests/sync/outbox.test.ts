@@ -155,6 +155,19 @@ describe('a refusal', () => {
     expect(sentCommands).toEqual(['sign-in', 'other', 'sign-in']);
   });
 
+  it('can be requeued behind the waiting items', async () => {
+    const { outbox } = await startWithRefusedRecord();
+    outbox.enqueue(buildEntry('induction'));
+
+    outbox.requeueRecord('refused');
+
+    expect(outbox.getItems()).toMatchObject([
+      { command: 'induction' },
+      { command: 'sign-in', refusal: null },
+      { command: 'sign-off', refusal: null },
+    ]);
+  });
+
   it('can be discarded, which cleans up each item', async () => {
     const { outbox, cleanedCommands } = await startWithRefusedRecord();
 

@@ -19,6 +19,7 @@ export function startOutbox(send, storage = createMemoryStore()) {
       sentCommands.push(command);
       await send(command);
     },
+    async saveResults() {},
     async cleanUpCommand(command) {
       cleanedCommands.push(command);
     },

@@ -76,6 +76,22 @@ export async function signOffSite(
   });
 }
 
+/** Call this after enqueuing an induction for `siteId`, so that the sign-ins are sent behind it. */
+export function requeueSignInsAwaitingInduction(
+  { outbox }: Session,
+  siteId: string,
+): void {
+  for (const { recordId, command, refusal } of outbox.getItems()) {
+    if (
+      refusal?.code === 'induction_required' &&
+      command.kind === 'sign_in' &&
+      command.payload.siteId === siteId
+    ) {
+      outbox.requeueRecord(recordId);
+    }
+  }
+}
+
 /** Ignores a sign-off that is refused only because the sign-in before it was. */
 export function findRefusedSignOff(
   items: OutboxItem<Command>[],

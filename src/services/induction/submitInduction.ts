@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n';
 import { createRecordId } from '../../utils/ids';
 import { SECOND_MS, toIsoString } from '../../utils/time';
+import { requeueSignInsAwaitingInduction } from '../attendance/attendanceWrites';
 import { enqueueWithUploads, stageCard } from '../cards/cardSubmission';
 import { stageUpload } from '../media/stageUpload';
 import type { Session } from '../session/SessionContext';
@@ -56,6 +57,7 @@ export async function submitInduction(
     },
     uploads,
   });
+  requeueSignInsAwaitingInduction(session, site.id);
   return inductionId;
 }
 

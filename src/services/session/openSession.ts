@@ -11,7 +11,11 @@ import { cancelSignOffReminder } from '../attendance/signOffReminder';
 import { TokenManager } from '../auth/TokenManager';
 import { JsonStore } from '../storage/JsonStore';
 import { createOutbox } from '../sync/commands';
-import { buildPersistOptions, createQueryClient } from './queryClient';
+import {
+  buildPersistOptions,
+  createQueryClient,
+  saveQueryCacheNow,
+} from './queryClient';
 import type { Session } from './SessionContext';
 import type { UserServices } from './UserServices';
 
@@ -57,7 +61,9 @@ export async function openSession(
     durableStore: new JsonStore(durableStorage),
     cacheStore: new JsonStore(cacheStorage),
   };
-  const outbox = createOutbox(services);
+  const outbox = createOutbox(services, () =>
+    saveQueryCacheNow(queryClient, cacheStorage),
+  );
   let isLoggedOut = false;
 
   function start() {

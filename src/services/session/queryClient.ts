@@ -1,6 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientSave,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import type { KeyValueStore } from '../../device';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 import { isRefusal } from '../api/errors';
@@ -44,4 +47,12 @@ export function buildPersistOptions(
         query.state.data !== undefined && !query.meta?.isTransient,
     },
   };
+}
+
+/** A persister throttles every save after its first, so this one uses a new persister. */
+export function saveQueryCacheNow(
+  queryClient: QueryClient,
+  storage: KeyValueStore,
+): Promise<void> {
+  return persistQueryClientSave(buildPersistOptions(queryClient, storage));
 }

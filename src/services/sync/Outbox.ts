@@ -33,6 +33,8 @@ export interface OutboxOptions<Command> {
   clock: Clock;
   /** Must be safe to repeat: a command is sent again when its response was lost. */
   sendCommand(command: Command): Promise<void>;
+  /** Makes what `sendCommand` has cached durable. The item is removed only afterwards. */
+  saveResults(): Promise<void>;
   /** Called once the item has been sent or discarded, to delete any file that it kept. */
   cleanUpCommand(command: Command): Promise<void>;
 }
@@ -52,7 +54,7 @@ export class Outbox<Command> {
 
   constructor(private readonly options: OutboxOptions<Command>) {}
 
-  /** Oldest first. */
+  /** In sending order. */
   getItems = (): OutboxItem<Command>[] =>
     this.options.store.get(this.storageKey);
 
@@ -73,6 +75,15 @@ export class Outbox<Command> {
   retryRecord(recordId: string): void {
     this.setRefusal(recordId, null);
     this.sendNow();
+  }
+
+  /** Retries a refused record after every item that is now waiting. */
+  requeueRecord(recordId: string): void {
+    this.updateItems(items => [
+      ...items.filter(item => item.recordId !== recordId),
+      ...this.listRecordItems(recordId),
+    ]);
+    this.retryRecord(recordId);
   }
 
   async discardRecord(recordId: string): Promise<void> {
@@ -125,6 +136,7 @@ export class Outbox<Command> {
       await this.options.sendCommand(item.command);
       // After `stop`, a newer outbox may own the store. It will repeat this item harmlessly.
       if (this.isRunning) {
+        await this.options.saveResults();
         this.updateItems(items => items.filter(({ id }) => id !== item.id));
         await this.options.cleanUpCommand(item.command);
       }

@@ -2,8 +2,8 @@ import { attendanceCommandHandlers } from '../attendance/attendanceCommands';
 import { cardCommandHandlers } from '../cards/cardCommands';
 import { documentCommandHandlers } from '../documents/documentCommands';
 import { inductionCommandHandlers } from '../induction/inductionCommands';
-import { rollCallCommandHandlers } from '../rollCalls/rollCallCommands';
 import { attendeeCommandHandlers } from '../register/attendeeCommands';
+import { rollCallCommandHandlers } from '../rollCalls/rollCallCommands';
 import type { UserServices } from '../session/UserServices';
 import type { CommandHandler } from './CommandHandler';
 import { Outbox } from './Outbox';
@@ -32,12 +32,16 @@ const handlersByKind: {
   [Kind in CommandKind]: CommandHandler<Payloads[Kind]>;
 } = commandHandlers;
 
-export function createOutbox(services: UserServices): Outbox<Command> {
+export function createOutbox(
+  services: UserServices,
+  saveQueryCache: () => Promise<void>,
+): Outbox<Command> {
   return new Outbox<Command>({
     store: services.durableStore,
     clock: services.device.clock,
     sendCommand: <Kind extends CommandKind>({ kind, payload }: Command<Kind>) =>
       handlersByKind[kind].send(payload, services),
+    saveResults: saveQueryCache,
     cleanUpCommand: async <Kind extends CommandKind>({
       kind,
       payload,

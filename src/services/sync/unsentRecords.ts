@@ -15,8 +15,13 @@ export interface UnsentRecord {
 export function groupUnsentRecords(
   items: OutboxItem<unknown>[],
 ): UnsentRecord[] {
+  // An unlisted item cannot show its own failure, so the records that it blocks show it.
+  const isQueueBlocked = items.some(
+    item => item.title === null && isFailing(item),
+  );
   const recordsById = new Map<string, UnsentRecord>();
-  for (const { recordId, title, createdAt, refusal, failureCount } of items) {
+  for (const item of items) {
+    const { recordId, title, createdAt, refusal } = item;
     if (title === null) {
       continue;
     }
@@ -24,12 +29,12 @@ export function groupUnsentRecords(
       recordId,
       changes: [],
       refusal,
-      isFailing: false,
+      isFailing: isQueueBlocked,
     };
     if (!record.changes.some(change => change.title === title)) {
       record.changes.push({ title, createdAt });
     }
-    record.isFailing ||= failureCount >= PERSISTENT_FAILURE_COUNT;
+    record.isFailing ||= isFailing(item);
     recordsById.set(recordId, record);
   }
   return [...recordsById.values()];
@@ -37,4 +42,8 @@ export function groupUnsentRecords(
 
 export function countChanges(records: UnsentRecord[]): number {
   return records.flatMap(record => record.changes).length;
+}
+
+function isFailing({ failureCount }: OutboxItem<unknown>): boolean {
+  return failureCount >= PERSISTENT_FAILURE_COUNT;
 }

@@ -12,10 +12,11 @@ export function useDelayedOutboxItems() {
   const [cutoff, setCutoff] = useState(
     () => clock.now() - NORMAL_SEND_DURATION_MS,
   );
-  const newestCreatedAt = items.at(-1)?.createdAt;
+  const newestCreatedAt =
+    items.length > 0 ? Math.max(...items.map(item => item.createdAt)) : null;
 
   useEffect(() => {
-    if (newestCreatedAt === undefined) {
+    if (newestCreatedAt === null) {
       return;
     }
     const timer = setTimeout(

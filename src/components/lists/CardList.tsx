@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../themes';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { ListCardCell } from './ListCard';
+import { VirtualListCell } from './VirtualListCell';
 
 interface VirtualListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -25,6 +26,7 @@ export function VirtualList<Item>({
   const insets = useSafeAreaInsets();
   return (
     <FlashList
+      CellRendererComponent={VirtualListCell}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       // A row inserted at the top must appear, rather than stay above the viewport.

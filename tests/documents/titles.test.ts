@@ -1,6 +1,6 @@
 import {
+  createTitleLookup,
   filterByTitle,
-  findByTitle,
   sortByTitle,
   splitTitle,
 } from '../../src/services/documents/documentTitles';
@@ -55,11 +55,11 @@ it('shortens a file name to the title limit', () => {
 it('matches a renamed sheet by its number', () => {
   const items = toItems('A-101 Ground floor plan', 'A-102 First floor plan');
 
-  expect(findByTitle(items, 'A102 Level 1')).toBe(items[1]);
+  expect(createTitleLookup(items)('A102 Level 1')).toBe(items[1]);
 });
 
 it('matches nothing when two documents share the sheet number', () => {
   const items = toItems('A-101 House', 'A-101 Garage');
 
-  expect(findByTitle(items, 'A-101')).toBeUndefined();
+  expect(createTitleLookup(items)('A-101')).toBeUndefined();
 });

@@ -6,7 +6,9 @@ import { useSession } from '../session/SessionContext';
 import { evictDocument, storeDocument } from './documentCache';
 import { buildDocumentsQuery, type SiteDocument } from './documentQueries';
 
-const THUMBNAIL_POLL_INTERVAL_MS = 3 * SECOND_MS;
+const MIN_POLL_INTERVAL_MS = 3 * SECOND_MS;
+/** Each poll downloads the whole list, so a long one is polled less often. */
+const POLL_INTERVAL_PER_DOCUMENT_MS = 20;
 
 /** The site's documents, polled for as long as the server is still drawing thumbnails. */
 export function useDocumentsQuery(siteId: string) {
@@ -15,7 +17,10 @@ export function useDocumentsQuery(siteId: string) {
     refetchInterval: ({ state: { data = [], error } }) =>
       !error &&
       data.some(document => document.isThumbnailPending) &&
-      THUMBNAIL_POLL_INTERVAL_MS,
+      Math.max(
+        MIN_POLL_INTERVAL_MS,
+        data.length * POLL_INTERVAL_PER_DOCUMENT_MS,
+      ),
   });
 }
 

@@ -62,19 +62,27 @@ export function filterByTitle<Item extends { title: string }>(
   );
 }
 
-/** Finds the only item with the same title or, failing that, with the same sheet number. */
-export function findByTitle<Item extends { title: string }>(
+/** Returns a function that finds the only item with a title or, failing that, with its sheet number. */
+export function createTitleLookup<Item extends { title: string }>(
   items: Item[],
-  title: string,
-): Item | undefined {
-  for (const buildKey of [buildSortKey, buildSheetNumberKey]) {
-    const key = buildKey(title);
-    const matches = items.filter(item => buildKey(item.title) === key);
-    if (key !== '' && matches.length === 1) {
-      return matches[0];
-    }
+): (title: string) => Item | undefined {
+  const findByWholeTitle = createUniqueLookup(items, buildSortKey);
+  const findBySheetNumber = createUniqueLookup(items, buildSheetNumberKey);
+  return title => findByWholeTitle(title) ?? findBySheetNumber(title);
+}
+
+/** An empty key finds nothing, and neither does a key that several items share. */
+function createUniqueLookup<Item extends { title: string }>(
+  items: Item[],
+  buildKey: (title: string) => string,
+) {
+  const itemsByKey = new Map<string, Item | undefined>();
+  for (const item of items) {
+    const key = buildKey(item.title);
+    const isAmbiguous = key === '' || itemsByKey.has(key);
+    itemsByKey.set(key, isAmbiguous ? undefined : item);
   }
-  return undefined;
+  return (title: string) => itemsByKey.get(buildKey(title));
 }
 
 function buildSheetNumberKey(title: string): string {

@@ -33,13 +33,15 @@ export function buildSiteDownloadQuery(
   siteId: string,
   documents: SiteDocument[],
 ) {
-  const mediaIds = documents.map(document => [
-    document.mediaId,
-    document.thumbnailMediaId,
-  ]);
+  // The key is hashed on each render, and a change to it restarts the file in progress. So the
+  // ids are one string, and thumbnails change the key only when the last of them is ready.
+  const mediaIds = documents.map(document => document.mediaId).join();
+  const hasPendingThumbnail = documents.some(
+    document => document.isThumbnailPending,
+  );
   return queryOptions({
     ...transientQueryOptions,
-    queryKey: ['siteDownload', siteId, mediaIds],
+    queryKey: ['siteDownload', siteId, mediaIds, hasPendingThumbnail],
     staleTime: 0,
     gcTime: 0,
     async queryFn({ signal }) {

@@ -2,7 +2,7 @@ import type { PickedFile } from '../../../device';
 import { createRecordId } from '../../../utils/ids';
 import { normalizeKind, type DocumentKind } from '../documentKinds';
 import type { SiteDocument } from '../documentQueries';
-import { findByTitle, sortByTitle } from '../documentTitles';
+import { createTitleLookup, sortByTitle } from '../documentTitles';
 import { parseFileName } from '../fileNames';
 import type { UploadRequest } from './uploadQueue';
 
@@ -20,11 +20,12 @@ export function buildBatch(
   files: PickedFile[],
   documents: SiteDocument[],
 ): BatchEntry[] {
+  const findByTitle = createTitleLookup(documents);
   // In order of file name, so that of "Rev B" and "Rev C" in one batch, C is uploaded last.
   return sortByTitle(files.map(file => ({ file, title: file.name }))).map(
     ({ file }) => {
       const { title, revisionLabel } = parseFileName(file.name);
-      const matchedDocument = findByTitle(documents, title);
+      const matchedDocument = findByTitle(title);
       return {
         file,
         title,

@@ -12,7 +12,7 @@ const INDUCTION_DURATION_MS = 3 * 60_000;
 
 type InductionRequest = Schemas['SubmitInductionRequest'];
 
-export interface InductionOptions {
+interface InductionOptions {
   /** The server's current time, in milliseconds. */
   now: number;
   /** `YYYY-MM-DD`. By default the card does not expire. */

@@ -9,7 +9,7 @@ import type {
 const MAX_LOAD_COUNT = 3;
 
 /** What the viewer page has reported since it last loaded. */
-export interface PageState {
+interface PageState {
   /** `unsupported` means that the WebView has no WebAssembly, as in iOS Lockdown Mode. */
   status: 'loading' | 'rendered' | 'failed' | 'unsupported';
   /** Page loads since a document last rendered. */

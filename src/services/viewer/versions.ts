@@ -6,7 +6,7 @@ import type {
 
 export type ToolName = 'pages' | 'find' | 'measure' | 'compare' | 'rotate';
 
-export interface Comparison {
+interface Comparison {
   older: DocumentVersion;
   newer: DocumentVersion;
 }

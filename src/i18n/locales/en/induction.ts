@@ -72,8 +72,7 @@ export const induction = {
   },
   upload: {
     pending: 'Pending upload',
-    progress:
-      '{{sentCount}} of {{total}} images sent. You can sign in meanwhile.',
+    progress: '{{sentCount}} of {{total}} images sent. Keep the app open.',
     waiting:
       '{{sentCount}} of {{total}} images sent. The rest go when there’s signal.',
     stalled:

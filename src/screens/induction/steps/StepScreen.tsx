@@ -54,7 +54,7 @@ export function StepTitle(titleProps: StepTitleProps) {
   );
 }
 
-export function NextButton() {
+function NextButton() {
   const { t } = useTranslation();
   const { draft, answers } = useInduction();
   const { goForward } = useStepNavigation();

@@ -79,39 +79,45 @@ function AnswerList() {
     total: documentCount,
   });
   return (
-    <ListCard>
-      <StepRow
-        step="rules"
-        icon={Megaphone}
-        title={t('induction.summary.rules')}
-        subtitle={noticeCount > 0 ? rulesText : t('induction.summary.none')}
-      />
-      <StepRow
-        step="documents"
-        icon={FileText}
-        title={t('induction.documents.title')}
-        subtitle={
-          documentCount > 0 ? documentsText : t('induction.summary.none')
-        }
-      />
-      <DraftCardRow step="safetyCard" card={safetyCard} />
-      {licences.map(licence => (
-        <DraftCardRow
-          key={licence.licenceType}
-          step="licences"
-          card={licence}
+    <>
+      <ListCard>
+        <StepRow
+          step="rules"
+          icon={Megaphone}
+          title={t('induction.summary.rules')}
+          subtitle={noticeCount > 0 ? rulesText : t('induction.summary.none')}
         />
-      ))}
-      <StepRow
-        step="signature"
-        icon={PenLine}
-        title={t('induction.summary.signature')}
-      >
-        <View style={styles.signature}>
-          {signature && <SignatureImage path={signature.path} />}
-        </View>
-      </StepRow>
-    </ListCard>
+        <StepRow
+          step="documents"
+          icon={FileText}
+          title={t('induction.documents.title')}
+          subtitle={
+            documentCount > 0 ? documentsText : t('induction.summary.none')
+          }
+        />
+      </ListCard>
+      <ListCard>
+        <DraftCardRow step="safetyCard" card={safetyCard} />
+        {licences.map(licence => (
+          <DraftCardRow
+            key={licence.licenceType}
+            step="licences"
+            card={licence}
+          />
+        ))}
+      </ListCard>
+      <ListCard>
+        <StepRow
+          step="signature"
+          icon={PenLine}
+          title={t('induction.summary.signature')}
+        >
+          <View style={styles.signature}>
+            {signature && <SignatureImage path={signature.path} />}
+          </View>
+        </StepRow>
+      </ListCard>
+    </>
   );
 }
 

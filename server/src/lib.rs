@@ -22,6 +22,7 @@ pub mod media;
 pub mod memberships;
 pub mod messaging;
 pub mod notices;
+pub mod pagination;
 pub mod people;
 pub mod posters;
 pub mod rate_limits;

@@ -1,4 +1,4 @@
--- A deleted document keeps its rows, because site revisions name its versions.
+-- A deleted document keeps its row, and keeps its versions if a site revision names it.
 CREATE TABLE documents (
     id BLOB PRIMARY KEY NOT NULL,
     site_id BLOB NOT NULL REFERENCES sites (id) ON DELETE CASCADE,

@@ -57,6 +57,7 @@ CREATE TABLE acknowledgements (
     received_at BIGINT NOT NULL
 );
 CREATE INDEX acknowledgements_by_induction ON acknowledgements (induction_id);
+CREATE INDEX acknowledgements_by_version ON acknowledgements (document_version_id);
 
 CREATE TABLE reports (
     id BLOB PRIMARY KEY NOT NULL,

@@ -7,6 +7,7 @@ use crate::accounts::queries::get_user;
 use crate::db::Id;
 use crate::error::{ApiError, ApiResult};
 use crate::memberships::queries::find_membership;
+use crate::pagination::truncate_page;
 use crate::sites::queries::get_site;
 use crate::state::AppState;
 
@@ -23,17 +24,16 @@ pub async fn list_own_attendance(
             let cursor_row = cursor
                 .map(|attendance_id| require_own_attendance(connection, attendance_id, user_id))
                 .transpose()?;
-            let rows = queries::list_attendance_of_user(
+            let mut rows = queries::list_attendance_of_user(
                 connection,
                 user_id,
                 cursor_row.as_ref(),
                 PAGE_SIZE + 1,
             )?;
             Ok(OwnAttendancePage {
-                next_cursor: (rows.len() > PAGE_SIZE).then(|| rows[PAGE_SIZE - 1].0.id),
+                next_cursor: truncate_page(&mut rows, PAGE_SIZE, |(row, _)| row.id),
                 items: rows
                     .into_iter()
-                    .take(PAGE_SIZE)
                     .map(|(row, site)| Attendance::new(row, &site))
                     .collect(),
                 open: queries::find_open_attendance(connection, user_id)?

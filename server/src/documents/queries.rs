@@ -59,18 +59,16 @@ pub fn update_document(connection: &mut SqliteConnection, row: &DocumentRow) -> 
     diesel::update(row).set(row).execute(connection).map(drop)
 }
 
-/// `media_id` is a version's file or thumbnail. Those of a deleted plan or spec are not found.
+/// `media_id` is a version's file or thumbnail.
 pub fn get_category_of_media(
     connection: &mut SqliteConnection,
     media_id: Id,
 ) -> QueryResult<DocumentCategory> {
     let is_file = document_versions::media_id.eq(media_id);
     let is_thumbnail = document_versions::thumbnail_media_id.eq(media_id);
-    let is_safety_document = documents::category.eq(DocumentCategory::Safety);
     document_versions::table
         .inner_join(documents::table)
         .filter(is_file.or(is_thumbnail))
-        .filter(documents::deleted_at.is_null().or(is_safety_document))
         .select(documents::category)
         .first(connection)
 }
@@ -113,6 +111,20 @@ pub fn insert_version(connection: &mut SqliteConnection, row: &VersionRow) -> Qu
     row.insert_into(document_versions::table)
         .execute(connection)
         .map(drop)
+}
+
+/// Deletes the document's versions with their media rows, and returns the media ids.
+pub fn delete_versions(connection: &mut SqliteConnection, document_id: Id) -> QueryResult<Vec<Id>> {
+    let versions: Vec<VersionRow> = diesel::delete(document_versions::table)
+        .filter(document_versions::document_id.eq(document_id))
+        .get_results(connection)?;
+    let file_ids = versions.iter().map(|version| version.media_id);
+    let thumbnail_ids = versions
+        .iter()
+        .filter_map(|version| version.thumbnail_media_id);
+    let media_ids: Vec<Id> = file_ids.chain(thumbnail_ids).collect();
+    diesel::delete(media::table.filter(media::id.eq_any(&media_ids))).execute(connection)?;
+    Ok(media_ids)
 }
 
 pub fn find_oldest_pending_thumbnail(

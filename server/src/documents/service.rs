@@ -11,6 +11,7 @@ use crate::db::Id;
 use crate::error::{ApiError, ApiResult};
 use crate::limits::MAX_DOCUMENTS_PER_SITE;
 use crate::memberships::guards::{require_manager, require_member};
+use crate::revisions::queries::is_document_in_any_revision;
 use crate::revisions::service::record_revision;
 use crate::state::AppState;
 use crate::validation::check_count;
@@ -131,10 +132,11 @@ pub async fn update_document(
         .await
 }
 
-/// Marks the document as deleted. Deleting it again changes nothing.
+/// Marks the document as deleted, and removes its files unless they are induction evidence.
+/// Deleting it again changes nothing.
 pub async fn delete_document(state: &AppState, user_id: Id, path: DocumentPath) -> ApiResult<()> {
     let now = state.clock.now();
-    state
+    let media_ids = state
         .db
         .write(move |connection| {
             require_manager(connection, path.site_id, user_id)?;
@@ -142,9 +144,13 @@ pub async fn delete_document(state: &AppState, user_id: Id, path: DocumentPath) 
             document.deleted_at.get_or_insert(now);
             queries::update_document(connection, &document)?;
             record_revision(connection, path.site_id, now)?;
-            Ok(())
+            if is_document_in_any_revision(connection, path.site_id, document.id)? {
+                return Ok(Vec::new());
+            }
+            Ok(queries::delete_versions(connection, document.id)?)
         })
-        .await
+        .await?;
+    Ok(state.media_storage.remove_files(media_ids)?)
 }
 
 fn build_document(

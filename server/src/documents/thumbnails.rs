@@ -41,7 +41,7 @@ fn store_thumbnail(
     version: &VersionRow,
     jpeg: &[u8],
 ) -> ApiResult<()> {
-    // The site may have been deleted during rendering.
+    // The document may have been deleted during rendering.
     let Some(source_media) = find_media(connection, version.media_id)? else {
         return Ok(());
     };

@@ -31,9 +31,9 @@ impl ResponseError for ApiError {
             RequestTimeout => StatusCode::REQUEST_TIMEOUT,
             IdConflict | EditConflict | ContactInUse | VerificationRequired | SmsUnavailable
             | SiteClosed | SiteHasRecords | NotOnSite | ReminderTooSoon | ReminderLimitReached
-            | ReminderToVisitor => StatusCode::CONFLICT,
-            MemberConflict => StatusCode::CONFLICT,
-            AlreadyOnSite | AttendanceVoided => StatusCode::CONFLICT,
+            | ReminderToVisitor | MemberConflict | AlreadyOnSite | AttendanceVoided => {
+                StatusCode::CONFLICT
+            }
             BodyTooLarge | FileTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             FileTypeUnsupported => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             Required

@@ -5,7 +5,6 @@ pub mod dto;
 mod queries;
 pub mod record;
 pub mod routes;
-mod search;
 pub mod selection;
 mod service;
 pub mod totals;

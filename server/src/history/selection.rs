@@ -7,13 +7,13 @@ use diesel::{QueryResult, SqliteConnection};
 use super::dto::HistoryFilter;
 use super::queries::{self, SortOrder};
 use super::record::{Record, SelectedSite};
-use super::search::SearchQuery;
 use crate::attendance::models::AttendanceRow;
 use crate::clock::{CalendarDate, UtcInstant};
 use crate::db::Id;
 use crate::error::{ApiError, ApiResult};
 use crate::limits::MAX_REASON_LENGTH;
 use crate::memberships::guards::require_manager;
+use crate::search::SearchQuery;
 use crate::sites::models::SiteRow;
 use crate::sites::queries::get_site;
 use crate::validation::parse_optional_line;
@@ -134,7 +134,9 @@ impl Selection {
 
     fn match_row(&self, row: AttendanceRow) -> Option<Record<'_>> {
         let site = self.sites.iter().find(|site| site.row.id == row.site_id)?;
-        let is_match = site.overlaps_range(&row, self.now) && self.search_query.matches_row(&row);
+        let fields = [&row.full_name, &row.company, &row.trade, &row.reason].map(String::as_str);
+        let is_match =
+            site.overlaps_range(&row, self.now) && self.search_query.matches_fields(&fields);
         is_match.then(|| Record::new(row, site))
     }
 }

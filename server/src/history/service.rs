@@ -10,6 +10,7 @@ use super::totals::SummaryBuilder;
 use crate::attendance::dto::Attendance;
 use crate::db::Id;
 use crate::error::ApiResult;
+use crate::pagination::truncate_page;
 use crate::state::AppState;
 
 const PAGE_SIZE: usize = 50;
@@ -80,13 +81,9 @@ fn load_site_page<'a>(
 
 fn build_page(mut records: Vec<Record>) -> HistoryPage {
     records.sort_by_key(|record| Reverse(Cursor::from_record(record)));
-    let has_next_page = records.len() > PAGE_SIZE;
-    records.truncate(PAGE_SIZE);
+    let next_cursor = truncate_page(&mut records, PAGE_SIZE, Cursor::from_record);
     HistoryPage {
-        next_cursor: records
-            .last()
-            .filter(|_| has_next_page)
-            .map(|record| Cursor::from_record(record).to_string()),
+        next_cursor: next_cursor.map(|cursor| cursor.to_string()),
         items: records.into_iter().map(build_item).collect(),
     }
 }

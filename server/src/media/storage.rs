@@ -61,10 +61,19 @@ impl MediaStorage {
         File::open(&self.media_directory)?.sync_all()
     }
 
-    /// The copy is durable on return.
+    /// The copy is durable on return. Files are immutable, so it is a hard link where the file
+    /// system has them, which uses no space and does not hold the write lock for long.
     pub fn copy_file(&self, source_id: Id, target_id: Id) -> io::Result<()> {
+        let source_path = self.get_file_path(source_id);
+        let link_result = tempfile::Builder::new()
+            .make_in(&self.temporary_directory, |link_path| {
+                fs::hard_link(&source_path, link_path)
+            });
+        if let Ok(link) = link_result {
+            return self.store_file(link.into_temp_path(), target_id);
+        }
         let file = self.create_temporary_file()?.into_temp_path();
-        fs::copy(self.get_file_path(source_id), &file)?;
+        fs::copy(source_path, &file)?;
         self.store_file(file, target_id)
     }
 

@@ -3,9 +3,9 @@ use super::queries::{self, InductionFilter};
 use crate::cards::expiry::{ExpiryStatus, get_expiry_status};
 use crate::db::Id;
 use crate::error::ApiResult;
-use crate::inductions::queries::get_induction;
 use crate::memberships::guards::require_manager;
 use crate::memberships::models::InductionState;
+use crate::pagination::truncate_page;
 use crate::people::service::load_members;
 use crate::search::SearchQuery;
 use crate::sites::queries::get_site;
@@ -29,15 +29,16 @@ pub async fn list_inductions(
                 search: SearchQuery::new(params.search.as_deref().unwrap_or_default()),
                 cursor: params
                     .cursor
-                    .map(|induction_id| get_induction(connection, induction_id))
+                    .map(|induction_id| {
+                        queries::get_induction_of_site(connection, site_id, induction_id)
+                    })
                     .transpose()?,
             };
-            let rows = queries::list_inductions(connection, &filter, PAGE_SIZE + 1)?;
+            let mut rows = queries::list_inductions(connection, &filter, PAGE_SIZE + 1)?;
             Ok(InductionPage {
-                next_cursor: (rows.len() > PAGE_SIZE).then(|| rows[PAGE_SIZE - 1].0.id),
+                next_cursor: truncate_page(&mut rows, PAGE_SIZE, |(induction, _)| induction.id),
                 items: rows
                     .into_iter()
-                    .take(PAGE_SIZE)
                     .map(|(induction, report)| InductionListItem::new(induction, report))
                     .collect(),
                 failed_report_count: queries::count_failed_reports(connection, site_id)?,

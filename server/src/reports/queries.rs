@@ -86,6 +86,17 @@ pub fn count_failed_reports(connection: &mut SqliteConnection, site_id: Id) -> Q
         .get_result(connection)
 }
 
+pub fn get_induction_of_site(
+    connection: &mut SqliteConnection,
+    site_id: Id,
+    induction_id: Id,
+) -> QueryResult<InductionRow> {
+    inductions::table
+        .find(induction_id)
+        .filter(inductions::site_id.eq(site_id))
+        .first(connection)
+}
+
 /// Newest first. An induction that is pending upload has no report.
 pub fn list_inductions(
     connection: &mut SqliteConnection,

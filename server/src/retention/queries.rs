@@ -8,13 +8,15 @@ use crate::db::schema::{
 };
 use crate::memberships::models::MembershipRow;
 
-/// Uses the corrected arrival, so that a wrong device clock cannot shorten a record's life.
+/// Uses the server's times, so that neither a wrong device clock nor a backdated correction
+/// shortens a record's retention.
 pub fn list_expired_attendance_ids(
     connection: &mut SqliteConnection,
     cutoff: UtcInstant,
 ) -> QueryResult<Vec<Id>> {
     attendance::table
         .filter(attendance::effective_arrived_at.lt(cutoff))
+        .filter(attendance::received_at.lt(cutoff))
         .select(attendance::id)
         .load(connection)
 }

@@ -10,6 +10,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::memberships::guards::require_manager;
 use crate::memberships::late_events::check_event_timing;
 use crate::memberships::models::MembershipRow;
+use crate::pagination::truncate_page;
 use crate::sites::queries::get_site;
 use crate::state::AppState;
 
@@ -51,11 +52,11 @@ pub async fn list_roll_calls(
             let cursor_row = cursor
                 .map(|roll_call_id| get_row_of_site(connection, site_id, roll_call_id))
                 .transpose()?;
-            let rows =
+            let mut rows =
                 queries::list_roll_calls(connection, site_id, cursor_row.as_ref(), PAGE_SIZE + 1)?;
             Ok(RollCallPage {
-                next_cursor: (rows.len() > PAGE_SIZE).then(|| rows[PAGE_SIZE - 1].id),
-                items: rows.into_iter().take(PAGE_SIZE).map(Into::into).collect(),
+                next_cursor: truncate_page(&mut rows, PAGE_SIZE, |row| row.id),
+                items: rows.into_iter().map(Into::into).collect(),
             })
         })
         .await

@@ -101,10 +101,7 @@ pub async fn delete_site(state: &AppState, user_id: Id, site_id: Id) -> ApiResul
         })
         .await?;
     state.board_changes.notify_site(site_id);
-    for media_id in media_ids {
-        state.media_storage.remove_file(media_id)?;
-    }
-    Ok(())
+    Ok(state.media_storage.remove_files(media_ids)?)
 }
 
 /// Stores the row that `modify` returns, in one transaction that requires a manager.

@@ -1,7 +1,5 @@
 //! Starting a new site from an existing one.
 
-use std::{fs, io};
-
 use diesel::prelude::*;
 
 use super::models::SiteRow;
@@ -92,18 +90,6 @@ fn copy_media(
         created_at: site.created_at,
         ..find_media(connection, source_id)?.ok_or(ApiError::NotFound)?
     };
-    link_or_copy_file(storage, source_id, media.id)?;
+    storage.copy_file(source_id, media.id)?;
     Ok(upsert_media(connection, &media)?.id)
-}
-
-/// Media files are immutable, so a hard link is a copy that does not hold the write lock for long.
-fn link_or_copy_file(storage: &MediaStorage, source_id: Id, target_id: Id) -> io::Result<()> {
-    let link = tempfile::Builder::new().make_in(storage.temporary_directory(), |link_path| {
-        fs::hard_link(storage.get_file_path(source_id), link_path)
-    });
-    match link {
-        Ok(link) => storage.store_file(link.into_temp_path(), target_id),
-        // Some file systems have no hard links.
-        Err(_) => storage.copy_file(source_id, target_id),
-    }
 }

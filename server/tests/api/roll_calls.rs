@@ -1,5 +1,6 @@
 use jiff::SignedDuration;
 
+use crate::support::register::pluck_field;
 use crate::support::sites::{TestSite, merge_json};
 use crate::support::*;
 
@@ -60,15 +61,6 @@ async fn create_roll_call(app: &TestApp, site: &TestSite, overrides: Value) -> V
         .expect_success()
 }
 
-fn list_field_values(items: &Value, field: &str) -> Vec<Value> {
-    items
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|item| item[field].clone())
-        .collect()
-}
-
 #[actix_web::test]
 async fn roll_call_keeps_its_manager_times_and_people_as_listed() {
     let app = TestApp::spawn().await;
@@ -106,7 +98,7 @@ async fn people_not_seen_come_first_and_each_group_is_sorted_by_name() {
 
     let roll_call = create_roll_call(&app, &site, json!({ "people": people })).await;
 
-    let names = list_field_values(&roll_call["people"], "fullName");
+    let names = pluck_field(&roll_call["people"], "fullName");
     assert_eq!(names, ["jack moreau", "Tom Ruiz", "Émile Roy", "Zoe Hall"]);
 }
 
@@ -269,7 +261,7 @@ async fn pages_list_each_roll_call_once_newest_first() {
         .await
         .body;
 
-    let ids = [&first_page, &last_page].map(|page| list_field_values(&page["items"], "id"));
+    let ids = [&first_page, &last_page].map(|page| pluck_field(&page["items"], "id"));
     assert_eq!(ids.concat(), expected_ids);
     assert_eq!(last_page["nextCursor"], Value::Null);
 }

@@ -1,4 +1,5 @@
 mod access;
+mod deletion;
 mod editing;
 mod thumbnails;
 mod versions;

@@ -43,8 +43,8 @@ CREATE TABLE attendance_events (
     -- NULL when the server acted by itself.
     actor_id BLOB REFERENCES users (id),
     actor_name TEXT,
-    old_value TEXT CHECK (json_valid(old_value)),
-    new_value TEXT CHECK (json_valid(new_value)),
+    old_value TEXT CHECK (old_value IS NULL OR json_valid(old_value)),
+    new_value TEXT CHECK (new_value IS NULL OR json_valid(new_value)),
     note TEXT,
     occurred_at BIGINT NOT NULL,
     received_at BIGINT NOT NULL,

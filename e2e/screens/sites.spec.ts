@@ -150,7 +150,10 @@ test('a manager’s Home and sites', async ({
     now,
     [13, 7, 7, 7, 6, 6, 5, 4, 3, 2, 1, 1],
   );
-  await completeInduction(manager, site, { now });
+  await completeInduction(manager, site, {
+    now,
+    safetyCardExpiryDate: '2027-02-04',
+  });
   const page = await openApp(manager);
   await captureAtText(page, '17 on site', 'sites-home-manager');
 

@@ -4,6 +4,7 @@ import {
   buildOwnAttendancePage,
 } from '../../dev/builders/attendance';
 import { buildBoard, buildBoardEntry } from '../../dev/builders/register';
+import { buildInductionSummary } from '../../dev/builders/reports';
 import {
   buildManagedSite,
   buildMembership,
@@ -75,6 +76,24 @@ it('flags people who have been on site for over 12 hours', async () => {
   await renderHome([buildManagedSite()], { board });
 
   expect(await screen.findByText('1 over 12 h')).toBeVisible();
+});
+
+it('names a site’s most urgent alert and counts the others', async () => {
+  const { api, device } = await createLoggedInPhone({
+    sites: [buildManagedSite()],
+  });
+  api.respondTo('get', '/sites/{siteId}/induction-summary', () =>
+    buildInductionSummary({
+      failedReportCount: 1,
+      expiredCardCount: 3,
+      expiringCardCount: 4,
+    }),
+  );
+
+  await renderApp(device);
+
+  await screen.findByText('1 report failed');
+  expect(await findSiteRow()).toHaveTextContent(/1 report failed\+2$/);
 });
 
 it('lists an archived site only in the archived section', async () => {

@@ -10,18 +10,18 @@ import {
   Typography,
 } from '../../components';
 import { useDevice } from '../../device';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { useStackNavigation } from '../../navigation/routes';
 import { useProfile } from '../../services/profile/profileHooks';
 import { createThemedStyles, radii, sizes } from '../../themes';
-import { formatDate, toCalendarDate } from '../../utils/time';
+import { formatDate } from '../../utils/time';
 
 export function HomeGreeting() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { fullName } = useProfile();
-  const today = toCalendarDate(useNow(), useDevice().locale.getTimeZone());
+  const today = useToday(useDevice().locale.getTimeZone());
   const [firstName = fullName] = fullName.split(' ');
   return (
     <Row gap="md">

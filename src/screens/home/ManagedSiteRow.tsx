@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, Row, Typography } from '../../components';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { SiteOverview } from '../../services/sites/useSiteOverviews';
 import { useSiteStatusText } from '../sites/SiteStatus';
 import { SiteRow } from './SiteRow';
 
+/** Names the most urgent alert and counts the others, which the site's own screen shows. */
 export function ManagedSiteRow({ site, headcount, alerts }: SiteOverview) {
   const { t } = useTranslation();
   const statusText = useSiteStatusText(site);
-  const isCompact = useIsCompactLayout();
-  const hasHeadcount = headcount !== undefined;
-  const hasHeadcountBadge = hasHeadcount && isCompact;
+  const [firstAlert, ...otherAlerts] = alerts;
 
-  const headcountColumn = hasHeadcount && !isCompact && (
+  const headcountColumn = headcount !== undefined && (
     <Column align="flex-end">
       <Typography variant="heading">{headcount}</Typography>
       <Typography variant="caption" color="textSecondary">
@@ -22,18 +20,20 @@ export function ManagedSiteRow({ site, headcount, alerts }: SiteOverview) {
   );
   return (
     <SiteRow site={site} subtitle={statusText} trailing={headcountColumn}>
-      {(hasHeadcountBadge || alerts.length > 0) && (
+      {firstAlert && (
         <Row gap="xs" wraps>
-          {hasHeadcountBadge && (
-            <Badge label={t('home.headcount.total', { count: headcount })} />
-          )}
-          {alerts.map(({ kind, tone, count }) => (
+          <Badge
+            tone={firstAlert.tone}
+            label={t(`home.alerts.${firstAlert.kind}`, {
+              count: firstAlert.count,
+            })}
+          />
+          {otherAlerts[0] && (
             <Badge
-              key={kind}
-              tone={tone}
-              label={t(`home.alerts.${kind}`, { count })}
+              tone={otherAlerts[0].tone}
+              label={t('home.alerts.otherCount', { count: otherAlerts.length })}
             />
-          ))}
+          )}
         </Row>
       )}
     </SiteRow>

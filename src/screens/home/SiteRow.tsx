@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Avatar, ListRow } from '../../components';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useStackNavigation } from '../../navigation/routes';
 import type { Site } from '../../services/sites/siteQueries';
 
@@ -16,11 +17,12 @@ export function SiteRow({
   ...rowProps
 }: SiteRowProps) {
   const navigation = useStackNavigation();
+  const isCompact = useIsCompactLayout();
   return (
     <ListRow
       title={site.name}
       subtitle={subtitle}
-      leading={<Avatar name={site.name} shape="square" />}
+      leading={!isCompact && <Avatar name={site.name} shape="square" />}
       onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })}
       {...rowProps}
     />

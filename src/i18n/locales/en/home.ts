@@ -38,5 +38,6 @@ export const home = {
     expiringCards_one: '{{count}} card expiring',
     expiringCards_other: '{{count}} cards expiring',
     missingReportAddress: 'No report address',
+    otherCount: '+{{count}}',
   },
 } as const;

@@ -117,3 +117,12 @@ it('ticks the checklist’s poster step once the code is shared', async () => {
     screen.getByRole('button', { name: /Put up the gate poster/ }),
   ).toHaveTextContent(/Done$/);
 });
+
+it('opens the checklist’s document step on the Safety tab', async () => {
+  const { api } = await openManagedSite();
+  api.respondTo('get', '/sites/{siteId}/documents', () => []);
+
+  await pressControl(/Upload a safety document/);
+
+  expect(await screen.findByRole('tab', { name: /^Safety/ })).toBeSelected();
+});

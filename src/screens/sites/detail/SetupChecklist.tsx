@@ -24,16 +24,22 @@ export function SetupChecklist({ site }: { site: ManagedSite }) {
   if (!revision || isDismissed) {
     return null;
   }
+  const siteId = site.id;
   const steps = [
-    { name: 'notices', route: 'Notices', isDone: revision.notices.length > 0 },
+    {
+      name: 'notices',
+      onPress: () => navigation.navigate('Notices', { siteId }),
+      isDone: revision.notices.length > 0,
+    },
     {
       name: 'safetyDocuments',
-      route: 'DocumentManager',
+      onPress: () =>
+        navigation.navigate('DocumentManager', { siteId, category: 'safety' }),
       isDone: revision.safetyDocuments.length > 0,
     },
     {
       name: 'code',
-      route: 'SiteCode',
+      onPress: () => navigation.navigate('SiteCode', { siteId }),
       isDone: isCodeShared || site.settings.hasRecords,
     },
   ] as const;
@@ -52,7 +58,7 @@ export function SetupChecklist({ site }: { site: ManagedSite }) {
     <>
       <SectionTitle title={t('sites.checklist.title')} action={dismissButton} />
       <ListCard>
-        {steps.map(({ name, route, isDone }, index) => (
+        {steps.map(({ name, onPress, isDone }, index) => (
           <ListRow
             key={name}
             title={t(`sites.checklist.${name}.title`)}
@@ -60,7 +66,7 @@ export function SetupChecklist({ site }: { site: ManagedSite }) {
               isDone ? 'common.done' : `sites.checklist.${name}.subtitle`,
             )}
             leading={<StepTile stepNumber={index + 1} isDone={isDone} />}
-            onPress={() => navigation.navigate(route, { siteId: site.id })}
+            onPress={onPress}
           />
         ))}
       </ListCard>

@@ -32,6 +32,7 @@ export function SegmentedControl<Value extends string>({
                 variant="secondaryStrong"
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
+                maxFontSizeMultiplier={1.3}
               >
                 {option.label}
               </Typography>

@@ -6,6 +6,7 @@ import {
   SkeletonList,
   Typography,
 } from '../../components';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { radii, sizes } from '../../themes';
 import { joinDetails } from '../../utils/text';
 import { CallButton } from '../common/CallButton';
@@ -17,9 +18,10 @@ interface PersonHeadingProps {
 }
 
 export function PersonHeading({ person, mobile }: PersonHeadingProps) {
+  const isCompact = useIsCompactLayout();
   return (
     <Row gap="md">
-      <Avatar name={person.fullName} tone="success" />
+      {!isCompact && <Avatar name={person.fullName} tone="success" />}
       <Column fills>
         <Typography role="heading" variant="heading">
           {person.fullName}

@@ -27,7 +27,7 @@ export type StackParams = {
   Settings: undefined;
   EditProfile: undefined;
   ChangeContact: { kind: ContactKind };
-  ContactCode: { contact: string };
+  ContactCode: { contact: string; returnRoute?: 'Settings' };
   Privacy: undefined;
   DeleteAccount: undefined;
   DeleteAccountCode: { contact: string };

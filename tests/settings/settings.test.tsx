@@ -1,13 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildUser } from '../../dev/builders/accounts';
 import { buildManagedSite } from '../../dev/builders/sites';
 import { ApiError } from '../../src/services/api/errors';
-import { pressControl } from '../support/interactions';
-import {
-  advanceTime,
-  createLoggedInPhone,
-  renderApp,
-} from '../support/renderApp';
+import { fillField, pressControl } from '../support/interactions';
+import { createLoggedInPhone, renderApp } from '../support/renderApp';
 
 async function renderSettings(options?) {
   const phone = await createLoggedInPhone(options);
@@ -18,8 +14,7 @@ async function renderSettings(options?) {
 
 it('keeps the chosen appearance across a restart', async () => {
   const { device } = await renderSettings();
-  await userEvent.press(screen.getByRole('tab', { name: 'Dark' }));
-  await advanceTime(10);
+  await pressControl('Dark', 'tab');
   screen.unmount();
 
   await renderApp(device);
@@ -48,7 +43,7 @@ it('shows a refused profile field inline and keeps the typed text', async () => 
     });
   });
   await pressControl('Edit profile');
-  await userEvent.paste(screen.getByLabelText('Trade'), 'Data cabler');
+  await fillField('Trade', 'Data cabler');
 
   await pressControl('Save');
 
@@ -59,7 +54,7 @@ it('shows a refused profile field inline and keeps the typed text', async () => 
 it('asks before discarding profile edits', async () => {
   await renderSettings();
   await pressControl('Edit profile');
-  await userEvent.paste(screen.getByLabelText('Trade'), 'Data cabler');
+  await fillField('Trade', 'Data cabler');
 
   await pressControl('Back');
 
@@ -77,16 +72,52 @@ it('disables account deletion until it is acknowledged', async () => {
   ).toBeDisabled();
 });
 
-it('lets a new user skip verifying their second contact', async () => {
-  const user = buildUser({ email: 'mia@example.com' });
-  const { api, device } = await createLoggedInPhone({
-    user: { ...user, hasProfile: false },
+describe('changing a contact', () => {
+  async function requestEmailCode() {
+    const { api } = await renderSettings();
+    api.respondTo('post', '/auth/code', () => undefined);
+    await pressControl(/^E-mail address/);
+    await fillField('E-mail address', 'mia@example.com');
+    await pressControl('Send code');
+    return api;
+  }
+
+  it('keeps the typed address on going back from the code', async () => {
+    await requestEmailCode();
+
+    await pressControl('Back');
+
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
+      'mia@example.com',
+    );
   });
-  await renderApp(device);
-  api.respondTo('put', '/me', () => user);
-  await pressControl('Save');
 
-  await pressControl('Skip for now');
+  it('returns to Settings with the verified address', async () => {
+    const api = await requestEmailCode();
+    api.respondTo('post', '/me/contacts', () =>
+      buildUser({ email: 'mia@example.com', isEmailVerified: true }),
+    );
 
-  expect(await screen.findByText('Hi, Mia')).toBeVisible();
+    fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
+
+    expect(
+      await screen.findByRole('button', {
+        name: /mia@example.com$/,
+      }),
+    ).toBeVisible();
+  });
+
+  it('does not ask to verify a mobile number when the server has no SMS sender', async () => {
+    const { api, device } = await createLoggedInPhone({
+      user: buildUser({ isMobileVerified: false }),
+    });
+    api.respondTo('get', '/capabilities', () => ({ isSmsAvailable: false }));
+    await renderApp(device);
+
+    await pressControl('Settings');
+
+    expect(
+      screen.getByRole('button', { name: /^Mobile number/ }),
+    ).not.toHaveTextContent(/Not verified/);
+  });
 });

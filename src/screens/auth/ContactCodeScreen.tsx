@@ -10,13 +10,16 @@ export function ContactCodeScreen({
   route,
 }: ScreenProps<'ContactCode'>) {
   const { t } = useTranslation();
-  const { contact } = route.params;
+  const { contact, returnRoute } = route.params;
   const showToast = useShowToast();
   const verifyContact = useVerifyContact(() => {
     showToast(
       t('settings.contact.verified', { contact: formatContact(contact) }),
     );
-    navigation.goBack();
+    // After Profile setup, the navigator itself replaces this screen with Home.
+    if (returnRoute) {
+      navigation.popTo(returnRoute);
+    }
   });
   return (
     <OneTimeCodeForm

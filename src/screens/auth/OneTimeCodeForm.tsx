@@ -20,6 +20,7 @@ import { ResendCodeButton } from './ResendCodeButton';
 interface OneTimeCodeFormProps {
   /** The contact to which a code has just been sent. */
   contact: string;
+  title?: string;
   submitLabel: string;
   /** A destructive action waits for its button. Any other runs on the sixth digit. */
   isDestructive?: boolean;
@@ -28,6 +29,7 @@ interface OneTimeCodeFormProps {
 
 export function OneTimeCodeForm({
   contact,
+  title,
   submitLabel,
   isDestructive = false,
   mutation,
@@ -57,7 +59,7 @@ export function OneTimeCodeForm({
     </>
   );
   return (
-    <Screen header={<ScreenHeader />} footer={footer}>
+    <Screen header={<ScreenHeader title={title} />} footer={footer}>
       <Column gap="xxl">
         <PageTitle
           title={t('auth.code.title')}

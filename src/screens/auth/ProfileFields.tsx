@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Badge, emailInputProps, FormTextField } from '../../components';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useProfile } from '../../services/profile/profileHooks';
 import type { ProfileValues } from '../../services/profile/profileSchema';
 import { FormMobileField } from '../common/FormMobileField';
@@ -15,9 +16,11 @@ export function ProfileFields({
   const { t } = useTranslation();
   const { isMobileVerified, isEmailVerified } = useProfile();
   const { control, setFocus } = form;
-  const verifiedBadge = (
-    <Badge tone="success" icon={Check} label={t('auth.profile.verified')} />
-  );
+  const verifiedLabel = t('auth.profile.verified');
+  // In a compact layout, the badge would leave no room for the contact.
+  const verifiedProps = useIsCompactLayout()
+    ? { hint: verifiedLabel }
+    : { trailing: <Badge tone="success" icon={Check} label={verifiedLabel} /> };
   return (
     <>
       <FormTextField
@@ -36,7 +39,7 @@ export function ProfileFields({
         name="mobile"
         label={t('auth.mobile')}
         readOnly={isMobileVerified}
-        trailing={isMobileVerified && verifiedBadge}
+        {...(isMobileVerified && verifiedProps)}
       />
       <FormTextField
         control={control}
@@ -63,7 +66,7 @@ export function ProfileFields({
           isEmailVerified ? t('auth.email') : t('auth.profile.optionalEmail')
         }
         readOnly={isEmailVerified}
-        trailing={isEmailVerified && verifiedBadge}
+        {...(isEmailVerified && verifiedProps)}
         enterKeyHint="done"
         {...emailInputProps}
       />

@@ -6,8 +6,10 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components';
+import { useConfirmSheet } from '../../hooks/useConfirmSheet';
 import { verificationOfferKey } from '../../services/profile/contactVerification';
 import { useSession } from '../../services/session/SessionContext';
+import { DiscardEditsSheet } from '../common/DiscardEditsGuard';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
@@ -15,6 +17,8 @@ export function ProfileSetupScreen() {
   const { t } = useTranslation();
   const { cacheStore, logOut } = useSession();
   const { form, isSaving, submit } = useProfileForm();
+  const discardSheet = useConfirmSheet(logOut);
+  const goBack = form.formState.isDirty ? discardSheet.open : logOut;
 
   function saveProfile() {
     cacheStore.set(verificationOfferKey, true);
@@ -32,12 +36,13 @@ export function ProfileSetupScreen() {
     </>
   );
   return (
-    <Screen header={<ScreenHeader onBack={logOut} />} footer={footer}>
+    <Screen header={<ScreenHeader onBack={goBack} />} footer={footer}>
       <PageTitle
         title={t('auth.profile.title')}
         description={t('auth.profile.description')}
       />
       <ProfileFields form={form} />
+      <DiscardEditsSheet {...discardSheet.sheetProps} />
     </Screen>
   );
 }

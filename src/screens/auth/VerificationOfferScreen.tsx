@@ -4,7 +4,7 @@ import { Button, EmptyState, InlineError, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { describeError } from '../../services/api/describeError';
 import { formatContact } from '../../services/auth/contacts';
-import { useSendCode } from '../../services/auth/loginHooks';
+import { useEnsureCodeSent } from '../../services/auth/loginHooks';
 import { verificationOfferKey } from '../../services/profile/contactVerification';
 import { useSession } from '../../services/session/SessionContext';
 
@@ -15,7 +15,7 @@ export function VerificationOfferScreen({
   const { t } = useTranslation();
   const { contact } = route.params;
   const { cacheStore } = useSession();
-  const sendCode = useSendCode();
+  const sendCode = useEnsureCodeSent();
   const footer = (
     <>
       <InlineError message={describeError(sendCode.error)} />

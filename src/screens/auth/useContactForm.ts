@@ -11,7 +11,7 @@ import {
   type ContactKind,
   type MobileInput,
 } from '../../services/auth/contacts';
-import { useSendCode } from '../../services/auth/loginHooks';
+import { useEnsureCodeSent } from '../../services/auth/loginHooks';
 
 export type ContactForm = ReturnType<typeof useContactForm>;
 
@@ -31,7 +31,7 @@ export function useContactForm(
   initialContacts?: Record<ContactKind, string | null>,
 ) {
   const { locale } = useDevice();
-  const sendCode = useSendCode();
+  const sendCode = useEnsureCodeSent();
   const form = useForm({
     resolver: yupResolver(schemasByKind[kind]),
     defaultValues: {

@@ -17,6 +17,7 @@ import {
   Typography,
   type TextFieldProps,
 } from '../../components';
+import { useDevice } from '../../device';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import {
   formatCallingCode,
@@ -78,6 +79,11 @@ interface CountryButtonProps {
 function CountryButton({ country, isDisabled, onChange }: CountryButtonProps) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
+  const region = useDevice().locale.getRegion();
+  const options = [
+    ...countryOptions.filter(option => option.value === region),
+    ...countryOptions.filter(option => option.value !== region),
+  ];
   const label = `${country} ${formatCallingCode(country)}`;
   return (
     <>
@@ -95,7 +101,7 @@ function CountryButton({ country, isDisabled, onChange }: CountryButtonProps) {
         onClose={sheet.close}
         title={t('auth.country.title')}
         searchLabel={t('auth.country.search')}
-        options={countryOptions}
+        options={options}
         selectedValue={country}
         onSelect={onChange}
       />

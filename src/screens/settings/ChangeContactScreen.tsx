@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button, PageTitle, Screen, ScreenHeader } from '../../components';
+import {
+  Button,
+  Column,
+  PageTitle,
+  Screen,
+  ScreenHeader,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatContact } from '../../services/auth/contacts';
 import { getContact } from '../../services/profile/contactVerification';
@@ -17,7 +23,8 @@ export function ChangeContactScreen({
   const { value, isVerified } = getContact(profile, kind);
   const form = useContactForm(
     kind,
-    contact => navigation.replace('ContactCode', { contact }),
+    contact =>
+      navigation.navigate('ContactCode', { contact, returnRoute: 'Settings' }),
     isVerified ? undefined : profile,
   );
   return (
@@ -31,20 +38,22 @@ export function ChangeContactScreen({
         />
       }
     >
-      {value && isVerified ? (
-        <PageTitle
-          title={t(`settings.contact.${kind}.change`)}
-          description={t('settings.contact.changeDescription', {
-            contact: formatContact(value),
-          })}
-        />
-      ) : (
-        <PageTitle
-          title={t(`settings.contact.${kind}.verify`)}
-          description={t('settings.contact.verifyDescription')}
-        />
-      )}
-      <ContactField form={form} hint={t('settings.contact.hint')} />
+      <Column gap="xxl">
+        {value && isVerified ? (
+          <PageTitle
+            title={t(`settings.contact.${kind}.change`)}
+            description={t('settings.contact.changeDescription', {
+              contact: formatContact(value),
+            })}
+          />
+        ) : (
+          <PageTitle
+            title={t(`settings.contact.${kind}.${value ? 'verify' : 'add'}`)}
+            description={t('settings.contact.verifyDescription')}
+          />
+        )}
+        <ContactField form={form} hint={t('settings.contact.hint')} />
+      </Column>
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ export function DeleteAccountCodeScreen({
   return (
     <OneTimeCodeForm
       contact={route.params.contact}
+      title={t('settings.deletion.title')}
       submitLabel={t('settings.deletion.confirm')}
       isDestructive
       mutation={deleteAccount}

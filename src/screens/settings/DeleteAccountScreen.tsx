@@ -19,17 +19,17 @@ import {
 import { useStackNavigation } from '../../navigation/routes';
 import { describeError } from '../../services/api/describeError';
 import { formatContact } from '../../services/auth/contacts';
-import { useSendCode } from '../../services/auth/loginHooks';
+import { useEnsureCodeSent } from '../../services/auth/loginHooks';
 import { useOwnedSitesQuery } from '../../services/profile/accountDeletion';
 import { useReachableContacts } from '../../services/profile/contactVerification';
-import { useUnsentCount } from './useUnsentCount';
 import { QueryContent } from '../common/QueryContent';
 import { OwnedSitesSection } from './OwnedSitesSection';
+import { useUnsentCounts } from './useUnsentCounts';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const query = useOwnedSitesQuery();
-  const unsentCount = useUnsentCount();
+  const unsentCount = useUnsentCounts().totalCount;
   const [isAcknowledged, setIsAcknowledged] = useState(false);
   return (
     <Screen
@@ -84,7 +84,7 @@ export function DeleteAccountScreen() {
 function SendCodeFooter({ isAcknowledged }: { isAcknowledged: boolean }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const sendCode = useSendCode();
+  const sendCode = useEnsureCodeSent();
   const contact = useReachableContacts().find(
     ({ isVerified }) => isVerified,
   )?.value;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ConfirmSheet } from '../../components';
 import type { ConfirmSheetState } from '../../hooks/useConfirmSheet';
 import { useOpenAttendance } from '../../services/attendance/attendanceHooks';
-import { useUnsentCount } from './useUnsentCount';
+import { useUnsentCounts } from './useUnsentCounts';
 
 export function LogOutSheet(sheetProps: ConfirmSheetState) {
   const { t } = useTranslation();
-  const unsentCount = useUnsentCount();
+  const unsentCount = useUnsentCounts().totalCount;
   const isOnSite = useOpenAttendance() !== null;
   return (
     <ConfirmSheet

@@ -16,15 +16,17 @@ import { useDevice } from '../../device';
 import { useStackNavigation } from '../../navigation/routes';
 import { preferencesChanged } from '../../redux/preferencesSlice';
 import { useStoreSelector } from '../../redux/store';
-import { useUnsentCount } from './useUnsentCount';
+import { PendingUploadsBanner } from './PendingUploadsBanner';
 import { StorageRow } from './StorageRow';
+import { useUnsentCounts } from './useUnsentCounts';
 
 export function PhoneSection() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const dispatch = useDispatch();
   const { links, notifications } = useDevice();
-  const unsentCount = useUnsentCount();
+  const { outboxCount, totalCount } = useUnsentCounts();
+  const hasOnlyUploads = outboxCount === 0 && totalCount > 0;
   const isReminderEnabled = useStoreSelector(
     state => state.preferences.isSignOffReminderEnabled,
   );
@@ -51,6 +53,7 @@ export function PhoneSection() {
           }}
         />
       )}
+      <PendingUploadsBanner />
       <ListCard>
         <SwitchRow
           leading={<IconTile icon={BellRing} tone="warning" />}
@@ -59,16 +62,18 @@ export function PhoneSection() {
           isOn={isReminderEnabled}
           onChange={setReminderEnabled}
         />
-        <ListRow
-          leading={<IconTile icon={CloudUpload} tone="info" />}
-          title={t('settings.unsent.title')}
-          subtitle={
-            unsentCount > 0
-              ? t('settings.unsent.count', { count: unsentCount })
-              : t('settings.unsent.none')
-          }
-          onPress={() => navigation.navigate('UnsentItems')}
-        />
+        {!hasOnlyUploads && (
+          <ListRow
+            leading={<IconTile icon={CloudUpload} tone="info" />}
+            title={t('settings.unsent.title')}
+            subtitle={
+              outboxCount > 0
+                ? t('settings.unsent.count', { count: outboxCount })
+                : t('settings.unsent.none')
+            }
+            onPress={() => navigation.navigate('UnsentItems')}
+          />
+        )}
         <StorageRow />
       </ListCard>
     </>

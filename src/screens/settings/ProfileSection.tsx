@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import { useStackNavigation } from '../../navigation/routes';
 import { formatContact, type ContactKind } from '../../services/auth/contacts';
+import { useIsSmsAvailable } from '../../services/auth/loginHooks';
 import { getContact } from '../../services/profile/contactVerification';
 import { useProfile } from '../../services/profile/profileHooks';
 import { joinDetails } from '../../utils/text';
@@ -65,18 +66,25 @@ function ContactRow({ kind }: { kind: ContactKind }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { value, isVerified } = getContact(useProfile(), kind);
+  const isSmsAvailable = useIsSmsAvailable();
+  const canVerify = kind === 'email' || isSmsAvailable;
   return (
     <ListRow
       leading={<IconTile icon={kind === 'mobile' ? Smartphone : Mail} />}
       title={t(`auth.${kind}`)}
       subtitle={value ? formatContact(value) : t('settings.contact.notAdded')}
       badge={
+        canVerify &&
         value !== null &&
         !isVerified && (
           <Badge tone="warning" label={t('settings.contact.notVerified')} />
         )
       }
-      onPress={() => navigation.navigate('ChangeContact', { kind })}
+      onPress={() =>
+        canVerify
+          ? navigation.navigate('ChangeContact', { kind })
+          : navigation.navigate('EditProfile')
+      }
     />
   );
 }

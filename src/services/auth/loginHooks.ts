@@ -1,11 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDevice } from '../../device';
 import { loggedIn } from '../../redux/authSlice';
+import { MINUTE_MS } from '../../utils/time';
 import { createApiClient } from '../api/client';
+import { hasErrorCode } from '../api/errors';
 import type { Schemas } from '../api/types';
 import { TokenManager } from './TokenManager';
+
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
 function usePublicApi() {
   const { apiUrl } = useDevice().config;
@@ -27,6 +31,27 @@ export function useSendCode() {
   return useMutation({
     mutationFn: (contact: string) =>
       publicApi.post('/auth/code', { body: { contact } }),
+  });
+}
+
+/** Like `useSendCode`, but a rate limit is no error while a code that this hook sent is unexpired. */
+export function useEnsureCodeSent() {
+  const { clock } = useDevice();
+  const sendCode = useSendCode();
+  const [expiryByContact] = useState(() => new Map<string, number>());
+  return useMutation({
+    async mutationFn(contact: string) {
+      try {
+        await sendCode.mutateAsync(contact);
+        expiryByContact.set(contact, clock.now() + CODE_LIFETIME_MS);
+      } catch (error) {
+        const hasUnexpiredCode =
+          clock.now() < (expiryByContact.get(contact) ?? 0);
+        if (!hasUnexpiredCode || !hasErrorCode(error, 'rate_limited')) {
+          throw error;
+        }
+      }
+    },
   });
 }
 

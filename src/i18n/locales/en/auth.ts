@@ -15,7 +15,7 @@ export const auth = {
   },
   code: {
     title: 'Enter your code',
-    sentTo: 'We sent it to {{contact}}. It works for 10 minutes.',
+    sentTo: 'We sent it to {{contact}}.\nIt works for 10 minutes.',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits to continue',
     submit: 'Continue',

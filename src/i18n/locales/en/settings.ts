@@ -3,7 +3,7 @@ export const settings = {
   editProfile: 'Edit profile',
   profileSaved: 'Profile saved',
   profileHint:
-    'Past inductions and visits keep the details you had on the day.',
+    'Past inductions and visits keep the details you had on the day. To change a verified number or address, tap it in Settings.',
   myCards: 'My cards',
   myCardsHint: 'Safety card and licences',
   sections: {
@@ -36,6 +36,9 @@ export const settings = {
     none: 'Everything has been sent',
     count_one: '{{count}} item not sent',
     count_other: '{{count}} items not sent',
+    uploads_one: '{{count}} document hasn’t been uploaded.',
+    uploads_other: '{{count}} documents haven’t been uploaded.',
+    viewUploads: 'View',
   },
   version: 'Tallygate {{version}}',
   logOut: {
@@ -57,10 +60,12 @@ export const settings = {
     verified: '{{contact}} verified',
     hint: 'Once it’s verified, you can use it to get into this account.',
     mobile: {
+      add: 'Add your mobile',
       verify: 'Verify your mobile',
       change: 'Change your mobile',
     },
     email: {
+      add: 'Add your e-mail',
       verify: 'Verify your e-mail',
       change: 'Change your e-mail',
     },
@@ -119,7 +124,7 @@ export const settings = {
     unsent_one: '{{count}} unsent item on this phone will be lost.',
     unsent_other: '{{count}} unsent items on this phone will be lost.',
     acknowledge: 'I understand this can’t be undone',
-    acknowledgeHint: 'Tick the box to continue',
+    acknowledgeHint: 'Tick the box at the end to continue',
     codeHint: 'We’ll send a code to {{contact}} to confirm',
     sendCode: 'Send code to delete',
     confirm: 'Delete my account',

@@ -1,9 +1,0 @@
-import {
-  countChanges,
-  groupUnsentRecords,
-} from '../../services/sync/unsentRecords';
-import { useOutboxItems } from '../../services/sync/useOutboxItems';
-
-export function useUnsentCount(): number {
-  return countChanges(groupUnsentRecords(useOutboxItems()));
-}

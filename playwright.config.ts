@@ -21,5 +21,11 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screens', testDir: 'e2e/screens', timeout: 300_000 },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      timeout: 300_000,
+      workers: 1,
+    },
   ],
 });

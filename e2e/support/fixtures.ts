@@ -17,6 +17,8 @@ const PREVIEW_ONLY_ERROR =
   /^(Failed to load resource|WebSocket connection to|BackHandler is not supported)/;
 
 interface Fixtures {
+  /** Holds the database and media of `backend`. */
+  dataDirectory: string;
   /** A real server with an empty database, for this test alone. */
   backend: Backend;
   previewUrl: string;
@@ -36,12 +38,16 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  async backend({}, use) {
+  async dataDirectory({}, use) {
     const dataDirectory = await mkdtemp(path.join(tmpdir(), 'tallygate-'));
+    await use(dataDirectory);
+    await rm(dataDirectory, { recursive: true, maxRetries: 3 });
+  },
+
+  async backend({ dataDirectory }, use) {
     const backend = await startBackend({ dataDirectory, logFilter: 'error' });
     await use(backend);
     await backend.stop();
-    await rm(dataDirectory, { recursive: true, maxRetries: 3 });
   },
 
   async previewUrl({ backend }, use) {

@@ -6,7 +6,7 @@ import type {
   ResponseBody,
 } from '../../src/services/api/types';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   pathname: string;
   query: Record<string, string>;

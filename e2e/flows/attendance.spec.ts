@@ -2,7 +2,6 @@ import { signInToSite } from '../../dev/actions/attendance';
 import { completeInduction } from '../../dev/actions/inductions';
 import { createSite } from '../../dev/actions/sites';
 import {
-  openBoard,
   openTab,
   pickDateOrTime,
   swipeToSignIn,
@@ -16,6 +15,7 @@ import {
   getTextField,
   setAirplaneMode,
 } from '../support/phone';
+import { openBoard } from '../support/register';
 
 const ARRIVED_AT = Date.parse('2027-01-14T07:02+11:00');
 

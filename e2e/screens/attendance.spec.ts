@@ -7,7 +7,6 @@ import { completeInduction } from '../../dev/actions/inductions';
 import { createNotice } from '../../dev/actions/notices';
 import { createSite } from '../../dev/actions/sites';
 import {
-  openBoard,
   openTab,
   pickDateOrTime,
   swipeToSignIn,
@@ -22,6 +21,7 @@ import {
   logIn,
   setAirplaneMode,
 } from '../support/phone';
+import { openBoard } from '../support/register';
 
 const LONG_SITE_NAME =
   'Northern Beaches Hospital Stage 2 Car Park and Loading Docks';

@@ -16,11 +16,6 @@ export const test = base.extend<{ site: CreatedSite }>({
   ],
 });
 
-export async function openBoard(page: Page) {
-  await getButton(page, /Lot 4 Build/).click();
-  await getButton(page, 'Open board').click();
-}
-
 /** The query cache is saved at most once a second, and a restart restores only what was saved. */
 export async function waitUntilSiteIsSaved(page: Page) {
   await page.waitForFunction(() =>

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getButton } from './phone';
+import { openSite } from './sites';
 
 export async function openBoard(page: Page) {
-  await getButton(page, /Lot 4 Build/).click();
+  await openSite(page);
   await getButton(page, 'Open board').click();
 }
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAttendance } from '../../dev/builders/attendance';
 import { buildSite } from '../../dev/builders/sites';
 import { refuseWith } from '../../dev/testing/fakeApi';
-import { pressControl } from '../support/interactions';
+import { pressControl, waitForSheetAnimation } from '../support/interactions';
 import { advanceTime } from '../support/renderApp';
 import {
   activateControl,
@@ -127,7 +127,7 @@ describe('a refused sign-in', () => {
 
     await pressControl('Discard');
     await pressControl('Discard for good');
-    await advanceTime(500);
+    await waitForSheetAnimation();
 
     expect(screen.queryByText('Sign-in at Lot 4 Build')).toBeNull();
   });

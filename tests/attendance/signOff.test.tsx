@@ -73,7 +73,7 @@ it('offers no default departure after an auto-close', async () => {
 it('stops asking once the prompt is dismissed', async () => {
   await renderAttendance({ records: [autoClosedRecord] });
 
-  await pressControl('Not now');
+  await pressControl('Dismiss');
 
   expect(screen.queryByText(FORGOTTEN_PROMPT)).toBeNull();
 });

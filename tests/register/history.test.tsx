@@ -90,6 +90,16 @@ it('filters by a company chosen from the totals', async () => {
   expect(getLastQuery().company).toBe('Brightline Electrical');
 });
 
+it('filters by a company chosen under Filters', async () => {
+  const { getLastQuery } = await openHistory();
+  await pressControl('Filters');
+  await pressControl('Company, All companies');
+
+  await pressControl(/^Brightline Electrical/, 'radio');
+
+  expect(getLastQuery().company).toBe('Brightline Electrical');
+});
+
 it('shows why a PDF of too many visits was refused', async () => {
   const { device } = await openHistory();
   const body = JSON.stringify({

@@ -1,5 +1,7 @@
 import moment from 'moment-timezone';
+import { i18n } from '../../i18n';
 import {
+  formatCompactDuration,
   formatRecentTime,
   toCalendarDate,
   toMilliseconds,
@@ -62,4 +64,28 @@ export function formatRecordTime(
   instant: Instant,
 ): string {
   return formatRecentTime(instant, timeZone, toMilliseconds(arrivedAt));
+}
+
+/** `7:02 am – 3:30 pm`, or `Arrived 7:02 am` for a record with no departure. */
+export function formatRecordTimeRange(attendance: Attendance): string {
+  const arrival = formatRecordTime(attendance, attendance.arrivedAt);
+  return attendance.departedAt
+    ? i18n.t('attendance.timeRange', {
+        arrival,
+        departure: formatRecordTime(attendance, attendance.departedAt),
+      })
+    : i18n.t('attendance.arrived', { arrival });
+}
+
+/** `8 h 28`, or null for a record that is voided or has no departure. */
+export function formatRecordDuration({
+  arrivedAt,
+  departedAt,
+  isVoided,
+}: Attendance): string | null {
+  return departedAt && !isVoided
+    ? formatCompactDuration(
+        toMilliseconds(departedAt) - toMilliseconds(arrivedAt),
+      )
+    : null;
 }

@@ -17,7 +17,7 @@ export interface DepartureBounds {
 }
 
 /** The codes with which the server refuses a departure. */
-export type DepartureError =
+type DepartureError =
   'departure_before_arrival' | 'departure_too_late' | 'time_in_future';
 
 export function findDepartureError(

@@ -4,7 +4,7 @@ import { useOutboxItems } from '../sync/useOutboxItems';
 import { groupByResult, type FinishedRollCall } from './rollCallDraft';
 import type { RollCall } from './rollCallQueries';
 
-export interface UnsentRollCall extends RollCall {
+interface UnsentRollCall extends RollCall {
   refusal: ErrorBody | null;
 }
 

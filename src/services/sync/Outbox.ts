@@ -7,11 +7,11 @@ import type { JsonStore, StorageKey } from '../storage/JsonStore';
 const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 
 /** An upload starts only while no record is waiting, so a slow photo never delays a sign-in. */
-export type QueueName = 'records' | 'uploads';
+type QueueName = 'records' | 'uploads';
 
 const QUEUE_NAMES: QueueName[] = ['records', 'uploads'];
 
-export interface OutboxEntry<Command> {
+interface OutboxEntry<Command> {
   /** Items with the same `recordId` are refused, retried and discarded together. */
   recordId: string;
   queue: QueueName;
@@ -28,7 +28,7 @@ export interface OutboxItem<Command> extends OutboxEntry<Command> {
   refusal: ErrorBody | null;
 }
 
-export interface OutboxOptions<Command> {
+interface OutboxOptions<Command> {
   store: JsonStore;
   clock: Clock;
   /** Must be safe to repeat: a command is sent again when its response was lost. */

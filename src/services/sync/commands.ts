@@ -18,7 +18,7 @@ const commandHandlers = {
   ...rollCallCommandHandlers,
 };
 
-export type CommandKind = keyof typeof commandHandlers;
+type CommandKind = keyof typeof commandHandlers;
 
 type Payloads = {
   [Kind in CommandKind]: Parameters<(typeof commandHandlers)[Kind]['send']>[0];

@@ -1,5 +1,7 @@
 export const attendance = {
   since: 'Since {{time}}',
+  arrived: 'Arrived {{arrival}}',
+  timeRange: '{{arrival}} – {{departure}}',
   arrivalDate: 'Arrival date',
   arrivalTime: 'Arrival time',
   departureDate: 'Departure date',
@@ -74,7 +76,7 @@ export const attendance = {
     autoClosed: 'You didn’t sign off {{site}} on {{date}}. When did you leave?',
     refused:
       'Your leaving time for {{site}} on {{date}} wasn’t accepted. When did you leave?',
-    dismiss: 'Not now',
+    dismiss: 'Dismiss',
   },
   reminder: {
     channelName: 'Sign-off reminders',
@@ -91,8 +93,6 @@ export const attendance = {
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
     barLabel: '{{date}}: {{duration}}',
-    arrived: 'Arrived {{time}}',
-    timeRange: '{{arrival}} – {{departure}}',
     countedEarlier: 'Counted in the week before',
     notSignedOff_one: '{{count}} visit wasn’t signed off, so it adds no hours.',
     notSignedOff_other:

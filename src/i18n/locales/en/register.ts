@@ -116,8 +116,6 @@ export const register = {
     openSearch: 'Search',
     closeSearch: 'Close search',
     search: 'Name, company or reason',
-    arrived: 'Arrived {{arrival}}',
-    timeSpan: '{{arrival}} – {{departure}}',
     receivedLate: 'Received late',
     beganBeforeRange: 'Began before these dates, so adds no hours',
     loadMore: 'Load earlier visits',

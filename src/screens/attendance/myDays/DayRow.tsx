@@ -1,21 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, ListRow, Typography } from '../../../components';
-import { i18n } from '../../../i18n';
 import { useStackNavigation } from '../../../navigation/routes';
 import type { OwnAttendance } from '../../../services/attendance/applyOutboxItems';
 import {
+  formatRecordDuration,
   formatRecordTime,
+  formatRecordTimeRange,
   getArrivalDate,
 } from '../../../services/attendance/attendanceTimes';
 import { sizes } from '../../../themes';
 import { joinDetails } from '../../../utils/text';
-import {
-  formatCompactDuration,
-  formatDate,
-  toMilliseconds,
-  type CalendarDate,
-} from '../../../utils/time';
+import { formatDate, type CalendarDate } from '../../../utils/time';
 import { AttendanceStatusBadge } from '../AttendanceStatusBadge';
 
 export function DayRow({
@@ -27,9 +23,13 @@ export function DayRow({
 }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { id, arrivedAt, departedAt, isVoided } = attendance;
+  const { id, arrivedAt, status } = attendance;
   const date = getArrivalDate(attendance);
-  const hasHours = departedAt !== null && !isVoided;
+  const duration = formatRecordDuration(attendance);
+  const times =
+    status === 'on_site'
+      ? t('attendance.since', { time: formatRecordTime(attendance, arrivedAt) })
+      : formatRecordTimeRange(attendance);
   const notes = joinDetails(
     date < weekStartDate && t('attendance.myDays.countedEarlier'),
     attendance.isCorrected && t('attendance.status.corrected'),
@@ -38,16 +38,14 @@ export function DayRow({
   return (
     <ListRow
       title={attendance.siteName}
-      subtitle={describeTimes(attendance)}
+      subtitle={times}
       leading={<DateBlock date={date} />}
-      badge={!hasHours && <AttendanceStatusBadge attendance={attendance} />}
+      badge={
+        duration === null && <AttendanceStatusBadge attendance={attendance} />
+      }
       trailing={
-        hasHours && (
-          <Typography variant="bodyStrong">
-            {formatCompactDuration(
-              toMilliseconds(departedAt) - toMilliseconds(arrivedAt),
-            )}
-          </Typography>
+        duration !== null && (
+          <Typography variant="bodyStrong">{duration}</Typography>
         )
       }
       hasChevron={false}
@@ -72,22 +70,6 @@ function DateBlock({ date }: { date: CalendarDate }) {
         {formatDate(date, 'weekday')}
       </Typography>
     </Column>
-  );
-}
-
-function describeTimes(attendance: OwnAttendance): string {
-  const time = formatRecordTime(attendance, attendance.arrivedAt);
-  if (attendance.departedAt) {
-    return i18n.t('attendance.myDays.timeRange', {
-      arrival: time,
-      departure: formatRecordTime(attendance, attendance.departedAt),
-    });
-  }
-  return i18n.t(
-    attendance.status === 'on_site'
-      ? 'attendance.since'
-      : 'attendance.myDays.arrived',
-    { time },
   );
 }
 

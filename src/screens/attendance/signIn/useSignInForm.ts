@@ -13,7 +13,7 @@ import type { Site } from '../../../services/sites/siteQueries';
 
 const reasonSchema = buildTextSchema(limits.reasonLength);
 
-export interface ReasonInput {
+interface ReasonInput {
   text: string;
   /** False for typed text even when it equals a preset, as it may on the way to a longer one. */
   isPreset: boolean;

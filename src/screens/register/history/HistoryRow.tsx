@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, Column, ListRow, Typography } from '../../../components';
-import { i18n } from '../../../i18n';
 import { useStackNavigation } from '../../../navigation/routes';
-import { formatRecordTime } from '../../../services/attendance/attendanceTimes';
+import {
+  formatRecordDuration,
+  formatRecordTimeRange,
+  isOpenAttendance,
+} from '../../../services/attendance/attendanceTimes';
 import type { HistoryItem } from '../../../services/register/historyHooks';
 import { joinDetails } from '../../../utils/text';
-import { formatCompactDuration, toMilliseconds } from '../../../utils/time';
 import { AttendanceStatusBadge } from '../../attendance/AttendanceStatusBadge';
 
 export function HistoryRow({
@@ -21,7 +23,11 @@ export function HistoryRow({
     item.company,
     item.userId === null && t('register.visitorSuffix'),
   );
-  const lines = [company, showsSite && item.siteName, formatTimes(item)];
+  const lines = [
+    company,
+    showsSite && item.siteName,
+    formatRecordTimeRange(item),
+  ];
   const notes = joinDetails(
     item.hasClockWarning && t('register.badges.clockWarning'),
     item.isReceivedLate && t('register.history.receivedLate'),
@@ -32,9 +38,7 @@ export function HistoryRow({
       leading={
         <Avatar
           name={item.fullName}
-          tone={
-            item.status === 'on_site' && !item.isVoided ? 'success' : 'neutral'
-          }
+          tone={isOpenAttendance(item) ? 'success' : 'neutral'}
         />
       }
       title={item.fullName}
@@ -58,16 +62,15 @@ export function HistoryRow({
 /** The hours of a record that has them, and otherwise its status. */
 function Outcome({ item }: { item: HistoryItem }) {
   const { t } = useTranslation();
+  const duration = formatRecordDuration(item);
   return (
     <Column align="flex-end">
-      {item.departedAt && !item.isVoided ? (
+      {duration ? (
         <Typography
           variant="bodyStrong"
           color={item.beganBeforeRange ? 'textSecondary' : 'text'}
         >
-          {formatCompactDuration(
-            toMilliseconds(item.departedAt) - toMilliseconds(item.arrivedAt),
-          )}
+          {duration}
         </Typography>
       ) : (
         <AttendanceStatusBadge attendance={item} />
@@ -79,14 +82,4 @@ function Outcome({ item }: { item: HistoryItem }) {
       )}
     </Column>
   );
-}
-
-function formatTimes(item: HistoryItem): string {
-  const arrival = formatRecordTime(item, item.arrivedAt);
-  return item.departedAt
-    ? i18n.t('register.history.timeSpan', {
-        arrival,
-        departure: formatRecordTime(item, item.departedAt),
-      })
-    : i18n.t('register.history.arrived', { arrival });
 }

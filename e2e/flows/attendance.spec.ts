@@ -42,7 +42,9 @@ test('Arrival time: a sign-in has the current time and reaches the board @attend
 
   await signInFromHome(page);
 
-  await expect(getText(managerPage, 'Mia Tran')).toBeVisible();
+  await expect(
+    getButton(managerPage, /^Mia Tran .* Electrical rough-in$/),
+  ).toBeVisible();
   const [record] = await listRecords(worker);
   expect(record.reason).toBe('Electrical rough-in');
   expect(Date.parse(record.arrivedAt)).toBeGreaterThan(startTime);

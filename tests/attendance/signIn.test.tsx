@@ -54,6 +54,14 @@ it('sends one id for three activations and every retry', async () => {
   expect(ids).toEqual([ids[0], ids[0]]);
 });
 
+it('names the prefilled reason beside the swipe', async () => {
+  await renderAttendance({ records: [pastRecord], sites: [secondSite] });
+
+  await pressControl('Sign in to site');
+
+  expect(screen.getByText('Reason: Switchboard')).toBeOnTheScreen();
+});
+
 it('says why the swipe is disabled without a reason', async () => {
   await renderAttendance();
 

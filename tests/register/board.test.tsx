@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildBoard, buildBoardEntry } from '../../dev/builders/register';
+import { buildSite } from '../../dev/builders/sites';
 import { pressControl } from '../support/interactions';
 import { advanceTime } from '../support/renderApp';
 import { openBoard } from './openRegister';
@@ -120,6 +121,19 @@ it('disables an open confirmation once the worker has signed off', async () => {
   expect(
     screen.getByRole('button', { name: 'Send text message' }),
   ).toBeDisabled();
+});
+
+it('closes the board once its user is no longer a manager', async () => {
+  const { api, device } = await openBoard([mia]);
+  api.respondTo('get', '/sites', () => [buildSite()]);
+
+  act(() => device.setOnline(false));
+  await advanceTime(6000);
+  act(() => device.setOnline(true));
+  await advanceTime(10);
+
+  expect(listVisibleNames()).toEqual([]);
+  expect(screen.getByText('Managers only')).toBeOnTheScreen();
 });
 
 it('mounts only the visible rows of 500', async () => {

@@ -1,13 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { Button, Icon, ListRow, Row } from '../../components';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { DraftPerson } from '../../services/rollCalls/rollCallDraft';
 import { describePerson } from '../../services/rollCalls/rollCallText';
 import { CallButton } from '../common/CallButton';
-
-/** A longer name takes the row's full width, with the buttons below it. */
-const MAX_INLINE_NAME_LENGTH = 28;
+import { useIsRowStacked } from '../common/useIsRowStacked';
 
 interface DraftPersonRowProps {
   person: DraftPerson;
@@ -17,8 +14,7 @@ interface DraftPersonRowProps {
 export function DraftPersonRow({ person, onToggleSafe }: DraftPersonRowProps) {
   const { t } = useTranslation();
   const { fullName: name, mobile } = person;
-  const isStacked =
-    useIsCompactLayout() || name.length > MAX_INLINE_NAME_LENGTH;
+  const isStacked = useIsRowStacked(name);
   const isSafe = person.markedSafeAt !== null;
   const actions = (
     <Row gap="sm">

@@ -33,6 +33,7 @@ export const attendance = {
     otherReasonPlaceholder: 'Or type a reason',
     reasonRequired: 'Give a reason to sign in.',
     reasonTooLong: 'Shorten your reason to sign in.',
+    reasonSummary: 'Reason: {{reason}}',
     swipe: 'Swipe to sign in',
     swipeLabel: 'Confirm sign-in',
     swipeHint: 'Slide to the right',

@@ -103,7 +103,7 @@ export const register = {
     reason: 'Why are they here?',
     reasonPlaceholder: 'Type or choose a reason',
     reasonRequired: 'Choose a reason, or type one.',
-    visitorHint: 'Arriving now, {{time}}. Marked as not inducted.',
+    visitorHint: 'Arriving now, {{time}}. Not inducted.',
     memberHint: 'Arriving now, {{time}}. Signed in by you.',
     visitorSubmit: 'Sign in visitor',
     memberSubmit: 'Sign in worker',

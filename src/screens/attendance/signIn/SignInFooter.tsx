@@ -1,7 +1,13 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, FooterHint, SwipeButton } from '../../../components';
+import {
+  Banner,
+  Button,
+  FooterHint,
+  SwipeButton,
+  Typography,
+} from '../../../components';
 import { useStackNavigation } from '../../../navigation/routes';
 import type { Attendance } from '../../../services/attendance/attendanceQueries';
 import { SignOffSheet } from '../SignOffSheet';
@@ -63,12 +69,7 @@ function SignInSwipe({ form }: { form: SignInFormState }) {
   const { t } = useTranslation();
   return (
     <>
-      {form.isReasonMissing && (
-        <FooterHint text={t('attendance.signIn.reasonRequired')} />
-      )}
-      {form.isReasonTooLong && (
-        <FooterHint text={t('attendance.signIn.reasonTooLong')} />
-      )}
+      <ReasonHint form={form} />
       <SwipeButton
         label={t('attendance.signIn.swipe')}
         tapHint={t('attendance.signIn.swipeHint')}
@@ -77,5 +78,26 @@ function SignInSwipe({ form }: { form: SignInFormState }) {
         onConfirm={form.submit}
       />
     </>
+  );
+}
+
+function ReasonHint({ form }: { form: SignInFormState }) {
+  const { t } = useTranslation();
+  if (form.isReasonMissing) {
+    return <FooterHint text={t('attendance.signIn.reasonRequired')} />;
+  }
+  if (form.isReasonTooLong) {
+    return <FooterHint text={t('attendance.signIn.reasonTooLong')} />;
+  }
+  // The reason is prefilled from the last visit, and its field can be scrolled out of view.
+  return (
+    <Typography
+      variant="secondary"
+      color="textSecondary"
+      align="center"
+      numberOfLines={1}
+    >
+      {t('attendance.signIn.reasonSummary', { reason: form.reason.text })}
+    </Typography>
   );
 }

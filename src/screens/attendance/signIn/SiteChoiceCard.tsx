@@ -21,11 +21,12 @@ interface SiteChoiceCardProps {
 export function SiteChoiceCard({ site, sites, onSelect }: SiteChoiceCardProps) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const isCompact = useIsCompactLayout();
+  const canChangeSite = sites.length > 1;
+  const showsAvatar = !useIsCompactLayout() && !canChangeSite;
   return (
     <Card>
       <Row gap="md">
-        {!isCompact && (
+        {showsAvatar && (
           <Avatar name={site.name} tone="success" shape="square" />
         )}
         <Column fills>
@@ -38,7 +39,7 @@ export function SiteChoiceCard({ site, sites, onSelect }: SiteChoiceCardProps) {
             {site.addressText}
           </Typography>
         </Column>
-        {sites.length > 1 && (
+        {canChangeSite && (
           <Button
             variant="secondary"
             size="medium"

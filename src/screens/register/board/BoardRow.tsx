@@ -8,7 +8,6 @@ import {
   Touchable,
   Typography,
 } from '../../../components';
-import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useStackNavigation } from '../../../navigation/routes';
 import type { BoardEntry } from '../../../services/register/boardQueries';
 import {
@@ -19,6 +18,7 @@ import type { ReminderState } from '../../../services/register/reminders';
 import { spacing } from '../../../themes';
 import { joinDetails } from '../../../utils/text';
 import { formatCompactDuration, formatTime } from '../../../utils/time';
+import { useIsRowStacked } from '../../common/useIsRowStacked';
 import { listBoardBadges } from './boardBadges';
 import { BoardRowAction } from './BoardRowAction';
 
@@ -38,14 +38,14 @@ export function BoardRow({
   onRemind,
   ...entryProps
 }: BoardRowProps) {
-  const isCompact = useIsCompactLayout();
-  const Container = isCompact ? Column : Row;
+  const isStacked = useIsRowStacked(entryProps.entry.fullName);
+  const Container = isStacked ? Column : Row;
   return (
     <Container gap="sm" style={styles.row}>
       <Attendee {...entryProps} />
       <Column
         gap="xs"
-        style={isCompact ? styles.stackedControls : styles.controls}
+        style={isStacked ? styles.stackedControls : styles.controls}
       >
         <TimeOnSite {...entryProps} />
         <BoardRowAction

@@ -133,7 +133,7 @@ it('closes the board once its user is no longer a manager', async () => {
   await advanceTime(10);
 
   expect(listVisibleNames()).toEqual([]);
-  expect(screen.getByText('Managers only')).toBeOnTheScreen();
+  expect(screen.getByText('This is for site managers')).toBeOnTheScreen();
 });
 
 it('mounts only the visible rows of 500', async () => {

@@ -1,4 +1,5 @@
 export * from './buttons/Button';
+export * from './buttons/ButtonRow';
 export * from './buttons/IconButton';
 export * from './buttons/LinkButton';
 export * from './buttons/SwipeButton';

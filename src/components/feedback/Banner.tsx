@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   radii,
   sizes,
@@ -14,6 +14,9 @@ import { Icon } from '../graphics/Icon';
 import { Row } from '../layout/Flex';
 import { Typography } from '../text/Typography';
 
+/** With larger text, an action beside the message would leave it a few letters a line. */
+const MAX_INLINE_ACTION_FONT_SCALE = 1.3;
+
 interface BannerProps {
   tone: Tone;
   icon: LucideIcon;
@@ -26,6 +29,23 @@ interface BannerProps {
 export function Banner({ tone, icon, message, action, children }: BannerProps) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
+  const hasLargeText =
+    useWindowDimensions().fontScale > MAX_INLINE_ACTION_FONT_SCALE;
+  const actionButton = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      style={[styles.action, !hasLargeText && styles.inlineAction]}
+    >
+      <Typography
+        variant="secondaryStrong"
+        color={foreground}
+        align="right"
+        style={styles.actionLabel}
+      >
+        {action.label}
+      </Typography>
+    </Touchable>
+  );
   return (
     <View
       aria-live="polite"
@@ -40,19 +60,9 @@ export function Banner({ tone, icon, message, action, children }: BannerProps) {
         >
           {message}
         </Typography>
-        {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Typography
-              variant="secondaryStrong"
-              color={foreground}
-              align="right"
-              style={styles.actionLabel}
-            >
-              {action.label}
-            </Typography>
-          </Touchable>
-        )}
+        {!hasLargeText && actionButton}
       </Row>
+      {hasLargeText && actionButton}
       {children ? <View style={styles.footer}>{children}</View> : null}
     </View>
   );
@@ -64,10 +74,10 @@ const styles = StyleSheet.create({
   message: { flex: 1, paddingVertical: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
+  inlineAction: { maxWidth: '40%' },
   actionLabel: { textDecorationLine: 'underline' },
   footer: { paddingBottom: spacing.md },
 });

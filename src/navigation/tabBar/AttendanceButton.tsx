@@ -1,11 +1,9 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Touchable, Typography } from '../../components';
-import { SignOffSheet } from '../../screens/attendance/SignOffSheet';
+import { useSignOffSheet } from '../../screens/attendance/useSignOffSheet';
 import { useOpenAttendance } from '../../services/attendance/attendanceHooks';
-import type { Attendance } from '../../services/attendance/attendanceQueries';
 import { useSignInSites } from '../../services/attendance/useSignInSites';
 import { useSitesQuery } from '../../services/sites/siteHooks';
 import { createThemedStyles, radii } from '../../themes';
@@ -20,19 +18,14 @@ export function AttendanceButton() {
   const styles = useStyles();
   const startSignIn = useStartSignIn();
   const openAttendance = useOpenAttendance();
-  const [attendanceToSignOff, setAttendanceToSignOff] =
-    useState<Attendance | null>(null);
+  const { signOffSheet, openSignOffSheet } = useSignOffSheet();
   const action = openAttendance ? 'signOff' : 'signIn';
   const foreground = openAttendance ? 'background' : 'onPrimary';
   return (
     <>
       <Touchable
         aria-label={t(`attendance.tabs.${action}`)}
-        onPress={
-          openAttendance
-            ? () => setAttendanceToSignOff(openAttendance)
-            : startSignIn
-        }
+        onPress={openAttendance ? openSignOffSheet : startSignIn}
         style={[styles.button, styles[action]]}
       >
         <Icon
@@ -48,10 +41,7 @@ export function AttendanceButton() {
           {t(`attendance.${action}.title`)}
         </Typography>
       </Touchable>
-      <SignOffSheet
-        attendance={attendanceToSignOff}
-        onClose={() => setAttendanceToSignOff(null)}
-      />
+      {signOffSheet}
     </>
   );
 }

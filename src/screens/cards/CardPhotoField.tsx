@@ -6,15 +6,14 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  ButtonRow,
   Card,
   Column,
   Icon,
   InlineError,
-  Row,
   Typography,
 } from '../../components';
 import { useDevice, type Camera } from '../../device';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { ImageSource } from '../../services/media/useImageUri';
 import { createRecordId } from '../../utils/ids';
 import { CardPhoto, CardPhotoFrame } from './CardPhoto';
@@ -33,7 +32,6 @@ export function CardPhotoField({
 }: CardPhotoFieldProps) {
   const { t } = useTranslation();
   const { camera } = useDevice();
-  const isCompact = useIsCompactLayout();
   const capture = useMutation({
     async mutationFn(method: keyof Camera) {
       const path = `${directory}/${createRecordId()}.jpg`;
@@ -45,7 +43,6 @@ export function CardPhotoField({
     },
   });
   const isDenied = capture.data === 'permission_denied';
-  const Buttons = isCompact ? Column : Row;
 
   return (
     <Card>
@@ -53,9 +50,8 @@ export function CardPhotoField({
       {!photo && !isDenied && <PhotoPlaceholder />}
       {isDenied && <PermissionBanner method={capture.variables} />}
       <InlineError message={capture.error && t('cards.photo.unreadable')} />
-      <Buttons gap="sm">
+      <ButtonRow>
         <Button
-          fillsRow={!isCompact}
           size="medium"
           variant={photo || isDenied ? 'secondary' : 'primary'}
           icon={CameraIcon}
@@ -64,14 +60,13 @@ export function CardPhotoField({
           onPress={() => capture.mutate('takePhoto')}
         />
         <Button
-          fillsRow={!isCompact}
           size="medium"
           variant="secondary"
           label={t('cards.photo.choose')}
           isLoading={capture.isPending && capture.variables === 'choosePhoto'}
           onPress={() => capture.mutate('choosePhoto')}
         />
-      </Buttons>
+      </ButtonRow>
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { useOpenAttendance } from '../../services/attendance/attendanceHooks';
 import { canReadPlans } from '../../services/documents/documentKinds';
 import { useSite } from '../../services/sites/siteHooks';
 import { OnSiteCard } from '../attendance/OnSiteCard';
-import { useSignOffSheet } from '../sites/useSignOffSheet';
+import { useSignOffSheet } from '../attendance/useSignOffSheet';
 
 /** Needs only the open attendance, so a worker who has lost access to the site can still sign off. */
 export function CurrentAttendanceCard() {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row, StatusCard, Typography } from '../../components';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useStackNavigation } from '../../navigation/routes';
 import type { SiteOverview } from '../../services/sites/useSiteOverviews';
 
@@ -10,6 +11,7 @@ export function TotalHeadcountCard({
 }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isCompact = useIsCompactLayout();
   const headcounts = overviews.flatMap(({ headcount }) => headcount ?? []);
   const total = headcounts.reduce((sum, headcount) => sum + headcount, 0);
   const isPartial =
@@ -18,7 +20,10 @@ export function TotalHeadcountCard({
     <StatusCard>
       <Row gap="sm" justify="space-between" wraps>
         <Column>
-          <Typography variant="display" color="textInverse">
+          <Typography
+            variant={isCompact ? 'title' : 'display'}
+            color="textInverse"
+          >
             {headcounts.length > 0
               ? t('home.headcount.total', { count: total })
               : t('home.headcount.unknown')}

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Button,
+  ButtonRow,
   Column,
   Row,
   StatusCard,
   Typography,
 } from '../../components';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useNow } from '../../hooks/useNow';
 import { useStackNavigation } from '../../navigation/routes';
 import {
@@ -24,10 +24,8 @@ import { formatRecentTime } from '../../utils/time';
 export function HeadcountCard({ site }: { site: Site }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isCompact = useIsCompactLayout();
   const liveBoard = useLiveBoard(site.id);
   const board = liveBoard.query.data;
-  const Buttons = isCompact ? Column : Row;
   return (
     <StatusCard>
       <Row justify="space-between" gap="sm" wraps>
@@ -52,9 +50,8 @@ export function HeadcountCard({ site }: { site: Site }) {
           )}
         />
       )}
-      <Buttons gap="md">
+      <ButtonRow>
         <Button
-          fillsRow={!isCompact}
           variant="inverseSecondary"
           size="medium"
           icon={Siren}
@@ -62,7 +59,6 @@ export function HeadcountCard({ site }: { site: Site }) {
           onPress={() => navigation.navigate('RollCall', { siteId: site.id })}
         />
         <Button
-          fillsRow={!isCompact}
           variant="inversePrimary"
           size="medium"
           label={t('register.headcount.openBoard')}
@@ -70,7 +66,7 @@ export function HeadcountCard({ site }: { site: Site }) {
             navigation.navigate('Register', { siteId: site.id, tab: 'board' })
           }
         />
-      </Buttons>
+      </ButtonRow>
     </StatusCard>
   );
 }

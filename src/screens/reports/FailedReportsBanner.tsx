@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  ButtonRow,
   Column,
   InlineError,
-  Row,
   useShowToast,
 } from '../../components';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useStackNavigation } from '../../navigation/routes';
 import { describeError } from '../../services/api/describeError';
 import { useResendReports } from '../../services/reports/reportHooks';
@@ -31,23 +30,19 @@ export function FailedReportsBanner({
   const navigation = useStackNavigation();
   const showToast = useShowToast();
   const resend = useResendReports(siteId, inductionId);
-  const isCompact = useIsCompactLayout();
-  const Buttons = isCompact ? Column : Row;
   return (
     <Banner tone="danger" icon={MailX} message={message}>
       <Column gap="sm">
-        <Buttons gap="sm">
+        <ButtonRow>
           <Button
             variant="secondary"
             size="medium"
-            fillsRow={!isCompact}
             label={t('reports.changeAddress')}
             onPress={() => navigation.navigate('ReportAddress', { siteId })}
           />
           <Button
             variant="secondary"
             size="medium"
-            fillsRow={!isCompact}
             label={t('reports.resend', { count })}
             isLoading={resend.isPending}
             onPress={() =>
@@ -56,7 +51,7 @@ export function FailedReportsBanner({
               })
             }
           />
-        </Buttons>
+        </ButtonRow>
         <InlineError message={describeError(resend.error)} />
       </Column>
     </Banner>

@@ -1,5 +1,4 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -9,8 +8,7 @@ import {
   Typography,
 } from '../../../components';
 import { useStackNavigation } from '../../../navigation/routes';
-import type { Attendance } from '../../../services/attendance/attendanceQueries';
-import { SignOffSheet } from '../SignOffSheet';
+import { useSignOffSheet } from '../useSignOffSheet';
 import type { SignInFormState } from './useSignInForm';
 
 /** The swipe or, while the user is signed in anywhere, what to do about that first. */
@@ -23,8 +21,7 @@ export function SignInFooter({
 }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const [attendanceToSignOff, setAttendanceToSignOff] =
-    useState<Attendance | null>(null);
+  const { signOffSheet, openSignOffSheet } = useSignOffSheet();
   const { conflictingAttendance } = form;
 
   if (conflictingAttendance?.siteId === siteId) {
@@ -51,16 +48,13 @@ export function SignInFooter({
           />
           <Button
             label={t('attendance.signIn.signOffFirst')}
-            onPress={() => setAttendanceToSignOff(conflictingAttendance)}
+            onPress={openSignOffSheet}
           />
         </>
       ) : (
         <SignInSwipe form={form} />
       )}
-      <SignOffSheet
-        attendance={attendanceToSignOff}
-        onClose={() => setAttendanceToSignOff(null)}
-      />
+      {signOffSheet}
     </>
   );
 }

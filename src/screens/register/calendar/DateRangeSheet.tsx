@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Chip, FooterHint, Sheet } from '../../../components';
+import {
+  Button,
+  Chip,
+  ChipScrollView,
+  FooterHint,
+  Sheet,
+} from '../../../components';
 import {
   createRange,
   getPeriodRange,
@@ -9,7 +14,6 @@ import {
   rangePresets,
   type DateRange,
 } from '../../../services/register/dateRanges';
-import { spacing } from '../../../themes';
 import { formatDateRange, type CalendarDate } from '../../../utils/time';
 import { Calendar } from './Calendar';
 
@@ -62,12 +66,7 @@ export function DateRangeSheet({
       title={t('register.dates.title')}
       footer={footer}
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.presets}
-        contentContainerStyle={styles.presetsContent}
-      >
+      <ChipScrollView role="radiogroup">
         {rangePresets.map(({ name, period, offset }) => {
           const presetRange = getPeriodRange(today, period, offset);
           return (
@@ -80,7 +79,7 @@ export function DateRangeSheet({
             />
           );
         })}
-      </ScrollView>
+      </ChipScrollView>
       <Calendar
         today={today}
         range={draftRange}
@@ -91,8 +90,3 @@ export function DateRangeSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { marginHorizontal: -spacing.lg },
-  presetsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -4,13 +4,18 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip, IconButton, Row, SearchField } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import {
+  Chip,
+  ChipScrollView,
+  IconButton,
+  Row,
+  SearchField,
+} from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { limits } from '../../../services/api/limits.generated';
 import type { HistoryFilterState } from '../../../services/register/historyHooks';
-import { spacing } from '../../../themes';
 import { formatDateRange } from '../../../utils/time';
 import { FilterChip } from '../FilterChip';
 import { FilterSheets } from './FilterSheets';
@@ -97,38 +102,30 @@ function AppliedFilters({
     return null;
   }
   return (
-    <View>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.appliedFilters}
-      >
-        {person && (
-          <FilterChip
-            label={person.fullName}
-            onRemove={() => changeFilter({ person: null })}
-          />
-        )}
-        {company !== null && (
-          <FilterChip
-            label={company}
-            onRemove={() => changeFilter({ company: null })}
-          />
-        )}
-        {status && (
-          <FilterChip
-            label={t(`register.statuses.${status}`)}
-            onRemove={() => changeFilter({ status: null })}
-          />
-        )}
-      </ScrollView>
-    </View>
+    <ChipScrollView>
+      {person && (
+        <FilterChip
+          label={person.fullName}
+          onRemove={() => changeFilter({ person: null })}
+        />
+      )}
+      {company !== null && (
+        <FilterChip
+          label={company}
+          onRemove={() => changeFilter({ company: null })}
+        />
+      )}
+      {status && (
+        <FilterChip
+          label={t(`register.statuses.${status}`)}
+          onRemove={() => changeFilter({ status: null })}
+        />
+      )}
+    </ChipScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   dates: { flexShrink: 1 },
   searchButton: { marginLeft: 'auto' },
-  appliedFilters: { gap: spacing.sm },
 });

@@ -6,7 +6,7 @@ import type { Site } from '../../../services/sites/siteQueries';
 import { UnsentSignInBanner } from '../../attendance/UnsentSignInBanner';
 import { InductionUploadBanner } from '../../induction/InductionUploadBanner';
 import { useSiteStatusText } from '../SiteStatus';
-import { useSignOffSheet } from '../useSignOffSheet';
+import { useSignOffSheet } from '../../attendance/useSignOffSheet';
 import { useSiteAction } from './useSiteAction';
 
 /** What a manager does at their own site as any worker would. */

@@ -18,7 +18,7 @@ import { MyInductionRow } from '../../induction/MyInductionRow';
 import { SiteUpdatesPrompt } from '../../induction/SiteUpdatesPrompt';
 import { NoticesRow } from '../../notices/NoticesRow';
 import { useRefreshSites } from '../useRefreshSites';
-import { useSignOffSheet } from '../useSignOffSheet';
+import { useSignOffSheet } from '../../attendance/useSignOffSheet';
 import { BlockedState } from './BlockedState';
 import { HideSiteSheet } from './HideSiteSheet';
 import { ManagerContacts } from './ManagerContacts';

@@ -10,6 +10,7 @@ import { attendanceCommandHandlers } from './attendanceCommands';
 import {
   buildOwnAttendanceQuery,
   listLoadedAttendance,
+  refetchAfterRefusal,
   type Attendance,
 } from './attendanceQueries';
 import { isOpenAttendance } from './attendanceTimes';
@@ -55,5 +56,6 @@ export function useSignOff() {
             },
             session,
           ),
+    onError: error => refetchAfterRefusal(session, error),
   });
 }

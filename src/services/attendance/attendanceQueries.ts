@@ -3,6 +3,7 @@ import {
   queryOptions,
   type InfiniteData,
 } from '@tanstack/react-query';
+import { isRefusal } from '../api/errors';
 import type { ApiClient, Schemas } from '../api/types';
 import { transientQueryOptions } from '../session/queryClient';
 import type { UserServices } from '../session/UserServices';
@@ -70,6 +71,16 @@ export async function cacheAttendance(
   queryClient.invalidateQueries({ queryKey: ['attendance'] });
   queryClient.invalidateQueries({ queryKey: ['history'] });
   queryClient.invalidateQueries({ queryKey: getSiteKey(attendance.siteId) });
+}
+
+/** A change is usually refused because someone else has changed the record first. */
+export function refetchAfterRefusal(
+  { queryClient }: UserServices,
+  error: unknown,
+): void {
+  if (isRefusal(error)) {
+    queryClient.invalidateQueries({ queryKey: ['attendance'] });
+  }
 }
 
 function upsertAttendance(

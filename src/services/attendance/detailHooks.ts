@@ -6,6 +6,7 @@ import { useSession } from '../session/SessionContext';
 import {
   buildAttendanceDetailQuery,
   cacheAttendance,
+  refetchAfterRefusal,
 } from './attendanceQueries';
 
 export function useAttendanceDetailQuery(attendanceId: string) {
@@ -22,6 +23,7 @@ export function useCorrectAttendance(attendanceId: string) {
         body: { id: createRecordId(), ...correction },
       }),
     onSuccess: attendance => cacheAttendance(session, attendance),
+    onError: error => refetchAfterRefusal(session, error),
   });
 }
 
@@ -36,5 +38,6 @@ export function useVoidAttendance(attendanceId: string) {
         body: { id, note },
       }),
     onSuccess: attendance => cacheAttendance(session, attendance),
+    onError: error => refetchAfterRefusal(session, error),
   });
 }

@@ -171,6 +171,34 @@ test('loading and load failure', async ({ openApp, manager, worker }) => {
   await captureScreen(page, 'induction-load-failed');
 });
 
+test('a document deleted during the induction', async ({
+  openApp,
+  manager,
+  worker,
+}) => {
+  const { site, document } = await createInductionSite(manager);
+  const page = await openApp(worker);
+  await startInduction(page, site.code);
+  await acknowledgeRules(page);
+  await goToStep(page, 2);
+  await getButton(page, /^Site safety plan/).click();
+  await manager.api.delete('/sites/{siteId}/documents/{documentId}', {
+    path: { siteId: site.id, documentId: document.id },
+  });
+  // Reconnecting reloads the list once it is stale.
+  await expect(async () => {
+    await setAirplaneMode(page, true);
+    await setAirplaneMode(page, false);
+    await expect(getText(page, /has removed this document/)).toBeVisible({
+      timeout: 2000,
+    });
+  }).toPass();
+  await captureScreen(page, 'induction-document-deleted');
+
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Next')).toBeEnabled();
+});
+
 test('photos pending on another phone', async ({
   openApp,
   manager,

@@ -3,6 +3,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { Icon, LinkButton, Typography } from '../../components';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { NetworkError } from '../../services/api/errors';
 import {
   useImageUri,
@@ -82,7 +83,14 @@ export function CardPhotoFrame({
   children,
 }: PropsWithChildren<{ size: PhotoSize }>) {
   const styles = useStyles();
-  return <View style={[styles.frame, styles[size]]}>{children}</View>;
+  const isCompact = useIsCompactLayout() && size === 'thumbnail';
+  return (
+    <View
+      style={[styles.frame, styles[size], isCompact && styles.compactThumbnail]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
@@ -100,4 +108,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.md,
   },
   thumbnail: { width: 72, height: 48, borderRadius: 8 },
+  compactThumbnail: { width: 51, height: 34 },
 }));

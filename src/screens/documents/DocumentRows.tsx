@@ -15,6 +15,7 @@ import {
 } from '../../services/documents/documentKinds';
 import { useIsVersionOpened } from '../../services/documents/documentViews';
 import { useSiteUploads } from '../../services/documents/uploads/uploadHooks';
+import { useGetInductionStatus } from '../../services/induction/inductionStatus';
 import { useSession } from '../../services/session/SessionContext';
 import type { Site } from '../../services/sites/siteQueries';
 import { useStoredValue } from '../../services/storage/useStoredValue';
@@ -26,6 +27,7 @@ const rowsByGroup = {
 
 export function PlansRow({ site }: { site: Site }) {
   const { t } = useTranslation();
+  const getInductionStatus = useGetInductionStatus();
   return canReadPlans(site) ? (
     <DocumentGroupRow siteId={site.id} group="plans" />
   ) : (
@@ -33,7 +35,7 @@ export function PlansRow({ site }: { site: Site }) {
       leading={<IconTile icon={Lock} />}
       title={t('documents.groups.plans.title')}
       subtitle={t(
-        site.membership.inductionState === 'pending_upload'
+        getInductionStatus(site) === 'pending_upload'
           ? 'documents.rows.lockedUntilUploaded'
           : 'documents.rows.lockedUntilInducted',
       )}

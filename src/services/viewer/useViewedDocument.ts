@@ -58,9 +58,12 @@ export function useViewedDocument(reference: DocumentReference) {
     return { viewed: null, query: versionsQuery };
   }
 
+  // The cached list can predate a new document, so it proves no deletion until it is reloaded.
+  const isReloadingList =
+    documentsQuery.isFetching && !documentsQuery.isFetchedAfterMount;
   const viewed: ViewedDocument = {
     document,
-    isDeleted: !listedDocument,
+    isDeleted: !listedDocument && !isReloadingList,
     siblings: listedDocument
       ? filterByCategory(documents, document.category)
       : [],

@@ -44,7 +44,7 @@ export const documents = {
     all_one: 'Saved',
     all_other: 'All {{count}} saved',
     some: '{{savedCount}} of {{count}} saved',
-    remaining: '{{size}} left',
+    remaining: '{{size}} to go',
     checkedAt: 'Checked {{time}}',
     offline: 'No signal. {{status}}. Last checked {{time}}.',
     checkFailed:

@@ -35,8 +35,7 @@ export const induction = {
     required: 'Required',
     opened: 'Opened',
     emptyTitle: 'No safety documents yet',
-    emptyMessage:
-      'If the manager adds a required one, you’ll be asked to open it when you sign in.',
+    emptyMessage: 'You’ll see any new required ones when you sign in.',
   },
   safetyCard: {
     title: 'Your safety card',

@@ -68,7 +68,8 @@ function UploadRow({ upload }: { upload: DocumentUpload }) {
           />
         )
       }
-      title={name}
+      // A failure concerns the file, so its row names the file.
+      title={failure ? name : upload.title}
       subtitle={joinDetails(
         t(`documents.upload.${failure ? 'failed' : queueState}`),
         formatFileSize(sizeBytes),

@@ -29,7 +29,8 @@ CREATE TABLE attendance (
     CHECK ((departed_at IS NOT NULL) = (status = 'signed_off'))
 );
 CREATE UNIQUE INDEX open_attendance_by_user ON attendance (user_id) WHERE status = 'on_site' AND voided_at IS NULL;
-CREATE INDEX open_attendance_by_site ON attendance (site_id) WHERE status = 'on_site' AND voided_at IS NULL;
+-- With site_id alone, SQLite prefers attendance_by_site and the board reads the site's whole history.
+CREATE INDEX open_attendance_by_site ON attendance (site_id, status, voided_at) WHERE status = 'on_site' AND voided_at IS NULL;
 CREATE INDEX attendance_by_site ON attendance (site_id, arrived_at);
 CREATE INDEX attendance_by_visitor_mobile ON attendance (visitor_mobile) WHERE visitor_mobile IS NOT NULL;
 CREATE INDEX attendance_by_user ON attendance (user_id, arrived_at);

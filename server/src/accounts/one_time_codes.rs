@@ -39,7 +39,7 @@ pub async fn send_code(state: &AppState, contact: Contact) -> ApiResult<()> {
     let subject = contact.as_str().to_owned();
     state
         .db
-        .write(move |connection| {
+        .write_with_low_priority(move |connection| {
             HOURLY_CODE_LIMIT.record_event(connection, &subject, now)?;
             RESEND_LIMIT.record_event(connection, &subject, now)
         })
@@ -66,7 +66,9 @@ pub async fn consume_code(state: &AppState, contact: &Contact, code: &str) -> Ap
     let attempted_contact = contact.clone();
     let attempt = state
         .db
-        .write(move |connection| record_attempt(connection, &attempted_contact, now))
+        .write_with_low_priority(move |connection| {
+            record_attempt(connection, &attempted_contact, now)
+        })
         .await?;
 
     let digits = code.chars().filter(char::is_ascii_digit).collect();

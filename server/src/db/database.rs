@@ -6,7 +6,7 @@ use diesel::connection::SimpleConnection;
 use diesel::prelude::*;
 use diesel::r2d2::{self, ConnectionManager, CustomizeConnection, Pool};
 use diesel_migrations::{EmbeddedMigrations, MigrationHarness, embed_migrations};
-use tokio::sync::Semaphore;
+use tokio::sync::{Mutex, Semaphore};
 
 use crate::error::ApiResult;
 
@@ -27,6 +27,7 @@ const READER_PRAGMAS: &[&str] = &["PRAGMA busy_timeout = 5000", "PRAGMA query_on
 pub struct Database {
     writer: ConnectionPool,
     readers: ConnectionPool,
+    low_priority_lock: Mutex<()>,
 }
 
 impl Database {
@@ -38,7 +39,11 @@ impl Database {
             .run_pending_migrations(MIGRATIONS)
             .map_err(|error| anyhow!("cannot migrate {}: {error}", path.display()))?;
         let readers = ConnectionPool::open(path, READ_CONNECTION_COUNT, READER_PRAGMAS)?;
-        Ok(Self { writer, readers })
+        Ok(Self {
+            writer,
+            readers,
+            low_priority_lock: Mutex::default(),
+        })
     }
 
     /// Runs `operation` on one consistent snapshot.
@@ -59,6 +64,16 @@ impl Database {
         self.writer
             .run(|connection| connection.immediate_transaction(operation))
             .await
+    }
+
+    /// Like [`Self::write`], but these calls queue for the writer one at a time, so a burst of
+    /// them delays any other write by one transaction at most.
+    pub async fn write_with_low_priority<T: Send + 'static>(
+        &self,
+        operation: impl FnOnce(&mut SqliteConnection) -> ApiResult<T> + Send + 'static,
+    ) -> ApiResult<T> {
+        let _guard = self.low_priority_lock.lock().await;
+        self.write(operation).await
     }
 }
 

@@ -8,7 +8,7 @@ const MAX_ACCESS_TOKEN_AGE_MS = 14 * 60_000;
 
 type StoredTokens = Schemas['Tokens'] & { receivedAt: number };
 
-export interface TokenManagerOptions {
+interface TokenManagerOptions {
   userId: string;
   secureStorage: SecureStorage;
   clock: Clock;

@@ -9,6 +9,7 @@ import { ApiError } from '../../src/services/api/errors';
 import { createRecordId } from '../../src/utils/ids';
 
 const RETRY_DELAY_MS = 10;
+const INDUCTION_INTERVAL_MS = 200;
 
 /** Logs in with a code from a real e-mail, and creates a site. */
 export async function createManagedSite(server) {
@@ -60,9 +61,10 @@ export function startWorkload({ manager, site }) {
   async function sendInductions() {
     while (isRunning) {
       const induction = await retryUntilAnswered(() =>
-        completeInduction(manager, site, { now: Date.now() }),
+        inductAtNewSite(manager),
       );
       acknowledged.inductionIds.push(induction.id);
+      await setTimeout(INDUCTION_INTERVAL_MS);
     }
   }
 
@@ -75,6 +77,14 @@ export function startWorkload({ manager, site }) {
     },
     copyAcknowledged: () => structuredClone(acknowledged),
   };
+}
+
+/** Each site has its own address, because a killed attempt counts against its address's limit. */
+async function inductAtNewSite(manager) {
+  const site = await createSite(manager, {
+    reportEmail: `${createRecordId()}@example.com`,
+  });
+  return completeInduction(manager, site, { now: Date.now() });
 }
 
 async function retryUntilAnswered(send) {

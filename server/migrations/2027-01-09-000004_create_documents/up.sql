@@ -1,4 +1,4 @@
--- A deleted document keeps its row, and keeps its versions if a site revision names it.
+-- A deleted document keeps its row, and keeps its versions if it is evidence.
 CREATE TABLE documents (
     id BLOB PRIMARY KEY NOT NULL,
     site_id BLOB NOT NULL REFERENCES sites (id) ON DELETE CASCADE,
@@ -8,7 +8,9 @@ CREATE TABLE documents (
     current_version_number INTEGER NOT NULL,
     edit_version INTEGER NOT NULL,
     updated_at BIGINT NOT NULL,
-    deleted_at BIGINT
+    deleted_at BIGINT,
+    -- Whether it is, or ever was, a safety document, so that a site revision names it.
+    is_evidence BOOLEAN NOT NULL CHECK (is_evidence OR category != 'safety')
 );
 CREATE INDEX documents_by_site ON documents (site_id, category);
 

@@ -89,6 +89,7 @@ diesel::table! {
         edit_version -> Integer,
         updated_at -> BigInt,
         deleted_at -> Nullable<BigInt>,
+        is_evidence -> Bool,
     }
 }
 

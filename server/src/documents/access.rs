@@ -7,9 +7,8 @@ use super::queries;
 use crate::db::Id;
 use crate::error::{ApiError, ApiResult};
 use crate::memberships::guards::{require_manager, require_member};
-use crate::revisions::queries::is_document_in_any_revision;
 
-/// A deleted document stays readable if a site revision names it, because it is induction evidence.
+/// A deleted document stays readable if it is induction evidence.
 pub fn get_readable_document(
     connection: &mut SqliteConnection,
     site_id: Id,
@@ -18,7 +17,7 @@ pub fn get_readable_document(
 ) -> ApiResult<DocumentRow> {
     let membership = require_member(connection, site_id, user_id)?;
     let document = get_site_document(connection, site_id, document_id)?;
-    if document.is_deleted() && !is_document_in_any_revision(connection, site_id, document_id)? {
+    if document.is_deleted() && !document.is_evidence {
         return Err(ApiError::NotFound);
     }
     if !document.is_readable_by(&membership) {

@@ -49,6 +49,8 @@ pub struct DocumentRow {
     pub edit_version: i32,
     pub updated_at: UtcInstant,
     pub deleted_at: Option<UtcInstant>,
+    /// Whether it is, or ever was, a safety document, so that inductions may name its versions.
+    pub is_evidence: bool,
 }
 
 impl DocumentRow {

@@ -4,14 +4,13 @@ use super::access::{get_managed_document, get_site_document};
 use super::dto::{
     CreateDocumentRequest, Document, DocumentPath, NewDocumentVersion, UpdateDocumentRequest,
 };
-use super::models::DocumentRow;
+use super::models::{DocumentCategory, DocumentRow};
 use super::queries;
 use super::versions::insert_current_version;
 use crate::db::Id;
 use crate::error::{ApiError, ApiResult};
 use crate::limits::MAX_DOCUMENTS_PER_SITE;
 use crate::memberships::guards::{require_manager, require_member};
-use crate::revisions::queries::is_document_in_any_revision;
 use crate::revisions::service::record_revision;
 use crate::state::AppState;
 use crate::validation::check_count;
@@ -65,6 +64,7 @@ pub async fn create_document(
                 edit_version: 1,
                 updated_at: now,
                 deleted_at: None,
+                is_evidence: details.category == DocumentCategory::Safety,
             };
             queries::insert_document(connection, &document)?;
             insert_current_version(connection, &document, &request.first_version, user_id)?;
@@ -123,6 +123,7 @@ pub async fn update_document(
                 required: details.required,
                 edit_version: document.edit_version + 1,
                 updated_at: now,
+                is_evidence: document.is_evidence || details.category == DocumentCategory::Safety,
                 ..document
             };
             queries::update_document(connection, &document)?;
@@ -144,7 +145,7 @@ pub async fn delete_document(state: &AppState, user_id: Id, path: DocumentPath) 
             document.deleted_at.get_or_insert(now);
             queries::update_document(connection, &document)?;
             record_revision(connection, path.site_id, now)?;
-            if is_document_in_any_revision(connection, path.site_id, document.id)? {
+            if document.is_evidence {
                 return Ok(Vec::new());
             }
             Ok(queries::delete_versions(connection, document.id)?)

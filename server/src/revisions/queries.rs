@@ -1,4 +1,3 @@
-use diesel::dsl::exists;
 use diesel::prelude::*;
 
 use super::models::{RevisionContent, RevisionDocument, RevisionNotice, SiteRevision};
@@ -77,16 +76,4 @@ pub fn list_current_safety_documents(
             media::page_count,
         ))
         .load(connection)
-}
-
-/// Whether the document is, or ever was, one of the site's safety documents.
-pub fn is_document_in_any_revision(
-    connection: &mut SqliteConnection,
-    site_id: Id,
-    document_id: Id,
-) -> QueryResult<bool> {
-    let revisions = site_revisions::table
-        .filter(site_revisions::site_id.eq(site_id))
-        .filter(site_revisions::content.like(format!("%{document_id}%")));
-    diesel::select(exists(revisions)).get_result(connection)
 }

@@ -32,6 +32,8 @@ function buildProject(platform) {
 
 module.exports = {
   projects: [buildProject('ios'), buildProject('android')],
+  // Jest's default leaves one core idle, which doubles the time on a machine with two.
+  maxWorkers: '100%',
   // The first test of a run also pays for compiling React Native.
   testTimeout: 120_000,
 };

@@ -7,6 +7,17 @@ jest.mock('react-native/Libraries/Modal/Modal', () =>
   jest.requireActual('./DismissingModal'),
 );
 
+// React records a stack for every element. At Jest's limit of 100 frames, that dominates a render.
+Error.stackTraceLimit = 10;
+
+// react-native-modal uses the deprecated InteractionManager, which every suite would report.
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!String(values[0]).startsWith('InteractionManager has been deprecated')) {
+    printWarning(...values);
+  }
+};
+
 jest.useFakeTimers();
 
 notifyManager.setNotifyFunction(notify => act(notify));

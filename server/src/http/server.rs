@@ -1,4 +1,5 @@
 use std::net::TcpListener;
+use std::time::Duration;
 
 use actix_web::dev::Server;
 use actix_web::error::JsonPayloadError;
@@ -17,12 +18,15 @@ use crate::state::AppState;
 /// An open WebSocket never finishes by itself, so shutdown waits only this long.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 5;
 
+/// Longer than a proxy keeps an idle connection, so that it never sends a request on a closing one.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(130);
+
 /// With the standard library's 128, a burst of sign-ins overflows the queue and waits a second to retry.
 const LISTEN_BACKLOG: i32 = 4096;
 
 /// Once a WebSocket's send buffer is full its timers stop, so only the kernel can drop the client.
 #[cfg(target_os = "linux")]
-const TCP_USER_TIMEOUT: std::time::Duration = std::time::Duration::from_secs(60);
+const TCP_USER_TIMEOUT: Duration = Duration::from_secs(60);
 
 pub fn start_server(state: Data<AppState>, listener: TcpListener) -> std::io::Result<Server> {
     let socket = socket2::SockRef::from(&listener);
@@ -46,6 +50,7 @@ pub fn start_server(state: Data<AppState>, listener: TcpListener) -> std::io::Re
     })
     .workers(worker_count)
     .tcp_nodelay(true)
+    .keep_alive(KEEP_ALIVE_TIMEOUT)
     .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
     .listen(listener)?;
     Ok(server.run())

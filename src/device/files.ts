@@ -71,4 +71,6 @@ export interface Sharing {
     mimeType: string;
   }): Promise<void>;
   shareText(message: string): Promise<void>;
+  /** Removes the copy that `shareFile` keeps for the receiving app, if there is one. */
+  removeSharedCopy(): Promise<void>;
 }

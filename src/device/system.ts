@@ -39,6 +39,8 @@ export interface Notifications {
   /** Replaces any scheduled notification with the same `id`. */
   schedule(notification: LocalNotification): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Cancels every scheduled notification and removes every displayed one. */
+  cancelAll(): Promise<void>;
 }
 
 export interface Links {

@@ -119,6 +119,28 @@ describe('log-out', () => {
     ]);
   });
 
+  it('removes the copy of the last shared file', async () => {
+    const phone = await startSessionWithData();
+    await phone.device.sharing.shareFile({
+      path: `${phone.session.directories.cache}/plan.pdf`,
+      fileName: 'Level 1.pdf',
+      mimeType: 'application/pdf',
+    });
+
+    await logOut(phone);
+
+    expect([...phone.device.fileContentsByPath.values()]).not.toContain('plan');
+  });
+
+  it('cancels a notification of any id', async () => {
+    const phone = await startSession();
+    await phone.device.notifications.schedule({ id: 'card-expiry' });
+
+    await logOut(phone);
+
+    expect(phone.device.notificationsById.size).toBe(0);
+  });
+
   it('keeps a draft for the same user', async () => {
     const phone = await startSessionWithData();
 

@@ -1,7 +1,7 @@
 import Share from 'react-native-share';
 import { files } from '../../src/device/native/files';
 import { sharing } from '../../src/device/native/sharing';
-import { readDir, resetFileSystem } from './fakeNativeFs';
+import { exists, readDir, resetFileSystem } from './fakeNativeFs';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('./fakeNativeFs'),
@@ -41,6 +41,18 @@ it('removes the previous copy', async () => {
   await sharePlan('Second.pdf');
 
   expect(await listSharedFileNames()).toEqual(['Second.pdf']);
+});
+
+it('removes the last copy on request', async () => {
+  await sharePlan('First.pdf');
+
+  await sharing.removeSharedCopy();
+
+  expect(await exists('/app/cache/share/First.pdf')).toBe(false);
+});
+
+it('resolves a removal when nothing has been shared', async () => {
+  await expect(sharing.removeSharedCopy()).resolves.toBeUndefined();
 });
 
 it('truncates a name to 255 bytes and keeps its extension', async () => {

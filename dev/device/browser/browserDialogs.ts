@@ -36,7 +36,7 @@ export const browserFilePicker: FilePicker = {
   },
 };
 
-/** A shared file becomes a download. */
+/** A shared file becomes a download, which needs no copy. */
 export const browserSharing: Sharing = {
   async shareFile({ path, fileName }) {
     const href = await browserFiles.getUri(path);
@@ -46,6 +46,7 @@ export const browserSharing: Sharing = {
     }).click();
   },
   shareText: async message => localStorage.setItem('sharedText', message),
+  removeSharedCopy: async () => undefined,
 };
 
 async function choosePhoto(targetPath: string): Promise<PhotoResult> {

@@ -41,6 +41,7 @@ export function createBrowserDevice(): Device {
       schedule: async notification =>
         notifications.setItem(notification.id, JSON.stringify(notification)),
       cancel: async id => notifications.removeItem(id),
+      cancelAll: async () => notifications.clear(),
     },
     links: {
       subscribe(listener) {

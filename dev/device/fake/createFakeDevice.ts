@@ -10,6 +10,8 @@ import { createSecureStorage } from '../createSecureStorage';
 /** Thursday 14 January 2027, 2:41 pm in Sydney. */
 const START_TIME = Date.parse('2027-01-14T03:41:00Z');
 
+const SHARED_COPY_PATH = 'share/copy';
+
 export interface FakeDevice extends Device {
   fileContentsByPath: Map<string, string>;
   notificationsById: Map<string, LocalNotification>;
@@ -21,6 +23,7 @@ export interface FakeDevice extends Device {
 export function createFakeDevice(): FakeDevice {
   const storesById = new Map<string, KeyValueStore>();
   const fileContentsByPath = new Map<string, string>();
+  const files = createMemoryFileSystem(fileContentsByPath);
   const notificationsById = new Map<string, LocalNotification>();
   const networkListeners = new Set<(isOnline: boolean) => void>();
   let now = START_TIME;
@@ -59,7 +62,7 @@ export function createFakeDevice(): FakeDevice {
         return store;
       },
     },
-    files: createMemoryFileSystem(fileContentsByPath),
+    files,
     transfers: {
       async download({ url, path }) {
         fileContentsByPath.set(path, `content of ${url}`);
@@ -68,13 +71,18 @@ export function createFakeDevice(): FakeDevice {
       upload: async () => ({ status: 200, body: '{}' }),
     },
     filePicker: { pickFiles: async () => [] },
-    sharing: { shareFile: doNothing, shareText: doNothing },
+    sharing: {
+      shareFile: ({ path }) => files.copy(path, SHARED_COPY_PATH),
+      shareText: doNothing,
+      removeSharedCopy: () => files.remove(SHARED_COPY_PATH),
+    },
     camera: { takePhoto: savePhoto, choosePhoto: savePhoto },
     notifications: {
       requestPermission: async () => true,
       schedule: async notification =>
         void notificationsById.set(notification.id, notification),
       cancel: async id => void notificationsById.delete(id),
+      cancelAll: async () => notificationsById.clear(),
     },
     links: {
       subscribe: () => doNothing,

@@ -49,6 +49,8 @@ export const notifications: Notifications = {
   },
 
   cancel: id => notifee.cancelNotification(id),
+
+  cancelAll: () => notifee.cancelAllNotifications(),
 };
 
 /** On Android the library reads text as HTML, which would drop `<Stage 2>` from a site's name. */

@@ -30,6 +30,8 @@ export const sharing: Sharing = {
   async shareText(message) {
     await Share.open({ message, failOnCancel: false });
   },
+
+  removeSharedCopy: () => removeIfPresent(SHARE_DIRECTORY),
 };
 
 /** Shortens `fileName` to the file system's limit, and keeps its extension. */

@@ -7,7 +7,6 @@ import {
 import type { Device } from '../../device';
 import { createApiClient } from '../api/client';
 import { FileTransfers } from '../api/FileTransfers';
-import { cancelSignOffReminder } from '../attendance/signOffReminder';
 import { TokenManager } from '../auth/TokenManager';
 import { JsonStore } from '../storage/JsonStore';
 import { createOutbox } from '../sync/commands';
@@ -94,7 +93,8 @@ export async function openSession(
     await Promise.all([
       // Saves are throttled. This empty one replaces any that is still waiting to be written.
       persistQueryClientSave(persistOptions),
-      cancelSignOffReminder(device),
+      device.notifications.cancelAll(),
+      device.sharing.removeSharedCopy(),
       files.remove(directories.cache),
       files.remove(directories.temporary),
     ]);

@@ -10,7 +10,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { filePicker } from './filePicker';
 import { files } from './files';
 import { createKeyValueStorage } from './keyValueStorage';
-import { createLinks } from './links';
+import { links } from './links';
 import { createNetwork } from './network';
 import { notifications } from './notifications';
 import { secureStorage } from './secureStorage';
@@ -34,7 +34,7 @@ export function createNativeDevice(): Device {
     sharing,
     camera,
     notifications,
-    links: createLinks(),
+    links,
     haptics: {
       playSuccess: () => HapticFeedback.trigger('notificationSuccess'),
     },

@@ -14,6 +14,16 @@ it('gives the iOS app the version in app.json', () => {
   );
 });
 
+it('names a scene delegate in Info.plist that the iOS app defines', () => {
+  const [, className] = readFileSync('ios/Tallygate/Info.plist', 'utf8').match(
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/,
+  );
+
+  expect(readFileSync('ios/Tallygate/AppDelegate.swift', 'utf8')).toContain(
+    `class ${className}: UIResponder, UIWindowSceneDelegate`,
+  );
+});
+
 it.each(Object.values(fonts))('packages and registers %s on iOS', fontName => {
   expect(xcodeProject).toContain(`${fontName}.ttf in Resources`);
   expect(readFileSync('ios/Tallygate/Info.plist', 'utf8')).toContain(

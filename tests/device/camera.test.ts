@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
-import { camera } from '../../src/device/native/camera';
+import { createCamera } from '../../src/device/native/camera';
 import { toAbsolutePath } from '../../src/device/native/paths';
 import { contentsByPath, mkdir, resetFileSystem } from './fakeNativeFs';
 
@@ -11,6 +11,8 @@ jest.mock('react-native-image-crop-picker', () => ({
   openCamera: jest.fn(),
   openPicker: jest.fn(),
 }));
+
+const camera = createCamera();
 
 beforeEach(() => {
   resetFileSystem();
@@ -45,6 +47,16 @@ if (Platform.OS === 'android') {
     await camera.takePhoto('draft/card.jpg');
 
     expect([...contentsByPath.values()]).toEqual(['resized']);
+  });
+
+  it('deletes an original that a killed process left behind', async () => {
+    await mkdir('/external/files/Pictures');
+    contentsByPath.set('/external/files/Pictures/image-1.jpg', 'original');
+
+    createCamera();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect([...contentsByPath.values()]).not.toContain('original');
   });
 }
 

@@ -23,12 +23,16 @@ const PICKER_OPTIONS = {
   forceJpg: true,
 } as const;
 
-export const camera: Camera = {
-  takePhoto: targetPath =>
-    savePhoto(ImagePicker.openCamera(PICKER_OPTIONS), targetPath),
-  choosePhoto: targetPath =>
-    savePhoto(ImagePicker.openPicker(PICKER_OPTIONS), targetPath),
-};
+export function createCamera(): Camera {
+  // If Android killed the app while the camera was open, savePhoto never removed the original.
+  removeOriginalPhotos();
+  return {
+    takePhoto: targetPath =>
+      savePhoto(ImagePicker.openCamera(PICKER_OPTIONS), targetPath),
+    choosePhoto: targetPath =>
+      savePhoto(ImagePicker.openPicker(PICKER_OPTIONS), targetPath),
+  };
+}
 
 async function savePhoto(
   pendingImage: Promise<Image>,
@@ -49,14 +53,15 @@ async function savePhoto(
         throw error;
     }
   } finally {
-    if (Platform.OS === 'android') {
-      await removeOriginalPhotos();
-    }
+    await removeOriginalPhotos();
   }
 }
 
 /** On Android the picker leaves the full-size photo in one of these directories, all the app's own. */
 async function removeOriginalPhotos(): Promise<void> {
+  if (Platform.OS !== 'android') {
+    return;
+  }
   const directories = [
     `${ExternalDirectoryPath}/Pictures`,
     `${ExternalCachesDirectoryPath}/temp`,

@@ -5,7 +5,7 @@ import { getCountry, getTimeZone } from 'react-native-localize';
 import { version as appVersion } from '../../../app.json';
 import type { Device } from '../Device';
 import { parseApiUrl } from './apiUrl';
-import { camera } from './camera';
+import { createCamera } from './camera';
 import { DateTimePicker } from './DateTimePicker';
 import { filePicker } from './filePicker';
 import { files } from './files';
@@ -32,7 +32,7 @@ export function createNativeDevice(): Device {
     transfers,
     filePicker,
     sharing,
-    camera,
+    camera: createCamera(),
     notifications,
     links,
     haptics: {

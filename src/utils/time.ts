@@ -99,9 +99,9 @@ export function formatDateRange(
   return `${start.format(startFormat)} – ${endText}`;
 }
 
-/** `7:02 am` */
+/** `7:02 am`, with a no-break space. */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return moment.tz(toMilliseconds(instant), timeZone).format('h:mm a');
+  return moment.tz(toMilliseconds(instant), timeZone).format('h:mm\u00a0a');
 }
 
 /** `4 January 2027, 7:02 am` */

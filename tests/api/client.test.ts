@@ -35,7 +35,7 @@ it('describes a rate limit with its Retry-After delay', async () => {
 
   const description = await getProfileFrom(response).catch(describeError);
 
-  expect(description).toBe('Too many tries. Try again in 25 min.');
+  expect(description).toBe('Too many tries. Try again in 25\u00a0min.');
 });
 
 it('describes an unknown error code in general words', () => {

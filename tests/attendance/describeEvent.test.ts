@@ -24,8 +24,8 @@ it('says that a delayed sign-in was made without signal', () => {
   const event = buildAttendanceEvent({ receivedAt: ONE_HOUR_LATER });
 
   expect(describeEvent(event, attendance)).toEqual({
-    title: 'Signed in at 7:02 am',
-    lines: ['No signal. Received 8:02 am'],
+    title: 'Signed in at 7:02\u00a0am',
+    lines: ['No signal. Received 8:02\u00a0am'],
   });
 });
 
@@ -35,15 +35,17 @@ it('does not mistake a slow clock for a delay', () => {
     clockOffsetMs: HOUR_MS,
   });
 
-  expect(describeEvent(event, attendance).lines).toEqual(['Received 8:02 am']);
+  expect(describeEvent(event, attendance).lines).toEqual([
+    'Received 8:02\u00a0am',
+  ]);
 });
 
 it('titles a correction with its only change', () => {
   const event = buildCorrection({ departedAt: '2027-01-14T01:00:00Z' });
 
   expect(describeEvent(event, attendance)).toEqual({
-    title: 'Departure set to 12:00 pm',
-    lines: ['By Sam Okafor, 15 January, 9:00 am', '“Confirmed by phone”'],
+    title: 'Departure set to 12:00\u00a0pm',
+    lines: ['By Sam Okafor, 15 January, 9:00\u00a0am', '“Confirmed by phone”'],
   });
 });
 
@@ -54,7 +56,7 @@ it('lists the old and new value of each of several changes', () => {
   });
 
   expect(describeEvent(event, attendance).lines.slice(0, 2)).toEqual([
-    'Arrival changed from 7:02 am to 8:02 am',
+    'Arrival changed from 7:02\u00a0am to 8:02\u00a0am',
     'Reason changed from “Electrical rough-in” to “Fit-off”',
   ]);
 });

@@ -16,7 +16,7 @@ it('totals five visits of 7 hours as 35 hours', () => {
     }),
   );
 
-  expect(formatWeekTotal(records, '2027-01-04')).toBe('35 h');
+  expect(formatWeekTotal(records, '2027-01-04')).toBe('35\u00a0h');
 });
 
 it('counts elapsed time across the start of daylight saving', () => {
@@ -25,11 +25,13 @@ it('counts elapsed time across the start of daylight saving', () => {
     departedAt: '2026-10-04T06:00+11:00',
   });
 
-  expect(formatWeekTotal([record], '2026-09-28')).toBe('7 h');
+  expect(formatWeekTotal([record], '2026-09-28')).toBe('7\u00a0h');
 });
 
 it('counts an open record up to now', () => {
-  expect(formatWeekTotal([buildAttendance()], '2027-01-11')).toBe('7 h 39 min');
+  expect(formatWeekTotal([buildAttendance()], '2027-01-11')).toBe(
+    '7\u00a0h 39\u00a0min',
+  );
 });
 
 it("dates an arrival in the site's zone", () => {
@@ -53,7 +55,7 @@ it('lists a Sunday night shift in both weeks, and counts it in the first', () =>
     }),
   ];
 
-  expect(formatWeekTotal(records, '2027-01-04')).toBe('12 h 40 min');
+  expect(formatWeekTotal(records, '2027-01-04')).toBe('12\u00a0h 40\u00a0min');
   expect(summarizeWeek(records, '2027-01-11', NOW)).toMatchObject({
     records,
     totalDurationMs: 0,
@@ -73,5 +75,5 @@ it('counts an auto-closed record separately, with no hours', () => {
 it('counts no hours for a voided record', () => {
   expect(
     formatWeekTotal([buildAttendance({ isVoided: true })], '2027-01-11'),
-  ).toBe('0 min');
+  ).toBe('0\u00a0min');
 });

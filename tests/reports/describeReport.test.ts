@@ -17,7 +17,7 @@ const site = buildSiteWithAddress('safety@example.com');
 
 it('names the current address and the site time of a queued report', () => {
   expect(describeReport(buildQueuedReport(), site, now)).toBe(
-    'Report queued for safety@example.com. Sending at 7:13 am.',
+    'Report queued for safety@example.com. Sending at 7:13\u00a0am.',
   );
 });
 
@@ -29,7 +29,7 @@ it('names the cause and the next attempt of a report that is being retried', () 
   });
 
   expect(describeReport(report, site, now)).toBe(
-    'Report queued: office@example.com doesn’t accept mail. Next try at 7:13 am.',
+    'Report queued: office@example.com doesn’t accept mail. Next try at 7:13\u00a0am.',
   );
 });
 
@@ -47,6 +47,6 @@ it('names the address that failed, after the site’s address has changed', () =
 
 it('describes a sent report whose address was erased', () => {
   expect(describeReport(buildReport({ toEmail: null }), site, now)).toBe(
-    'Report sent to the previous address on 4 January 2027, 7:13 am.',
+    'Report sent to the previous address on 4 January 2027, 7:13\u00a0am.',
   );
 });

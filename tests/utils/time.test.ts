@@ -9,21 +9,23 @@ import {
 
 it('formats an instant in the given time zone', () => {
   expect(formatDateTime('2027-02-28T21:30:00Z', 'Australia/Brisbane')).toBe(
-    '1 March 2027, 7:30 am',
+    '1 March 2027, 7:30\u00a0am',
   );
 });
 
 it.each([
-  [26 * MINUTE_MS, '26 min'],
-  [7 * HOUR_MS + 39 * MINUTE_MS, '7 h 39 min'],
-  [35 * HOUR_MS, '35 h'],
-  [-MINUTE_MS, '0 min'],
+  [26 * MINUTE_MS, '26\u00a0min'],
+  [7 * HOUR_MS + 39 * MINUTE_MS, '7\u00a0h 39\u00a0min'],
+  [35 * HOUR_MS, '35\u00a0h'],
+  [-MINUTE_MS, '0\u00a0min'],
 ])('formats a duration of %d ms as %s', (durationMs, expected) => {
   expect(formatDuration(durationMs)).toBe(expected);
 });
 
 it('pads the minutes of a compact duration', () => {
-  expect(formatCompactDuration(13 * HOUR_MS + 6 * MINUTE_MS)).toBe('13 h 06');
+  expect(formatCompactDuration(13 * HOUR_MS + 6 * MINUTE_MS)).toBe(
+    '13\u00a0h\u00a006',
+  );
 });
 
 it.each([

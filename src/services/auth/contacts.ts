@@ -43,12 +43,12 @@ export function formatCallingCode(country: CountryCode): string {
   return `+${getCountryCallingCode(country)}`;
 }
 
-/** Groups the digits of a mobile number. An e-mail address is returned unchanged. */
+/** Groups the digits of a mobile number with no-break spaces. An e-mail address is returned unchanged. */
 export function formatContact(contact: string): string {
   const number = contact.includes('@')
     ? undefined
     : parsePhoneNumberFromString(contact);
-  return number?.formatInternational() ?? contact;
+  return number?.formatInternational().replaceAll(' ', '\u00a0') ?? contact;
 }
 
 export const optionalMobileSchema = yup

@@ -20,7 +20,7 @@ export const auth = {
     incomplete: 'Enter all 6 digits to continue',
     submit: 'Continue',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{seconds}} s',
+    resendIn: 'Send a new code in {{seconds}}\u00a0s',
     resent: 'New code sent',
   },
   profile: {

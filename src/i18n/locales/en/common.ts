@@ -24,9 +24,9 @@ export const common = {
   offlineSince: 'No signal. Last updated {{time}}.',
   refreshFailedSince: 'Couldn’t refresh. Last updated {{time}}.',
   fileSize: {
-    kilobytes: '{{size}} KB',
-    megabytes: '{{size}} MB',
-    gigabytes: '{{size}} GB',
+    kilobytes: '{{size}}\u00a0KB',
+    megabytes: '{{size}}\u00a0MB',
+    gigabytes: '{{size}}\u00a0GB',
   },
   discardEdits: {
     title: 'Discard your changes?',

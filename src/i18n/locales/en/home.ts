@@ -30,7 +30,7 @@ export const home = {
     refused: 'Site code {{code}}: {{reason}}',
   },
   alerts: {
-    overdue: '{{count}} over 12 h',
+    overdue: '{{count}} over 12\u00a0h',
     failedReports_one: '{{count}} report failed',
     failedReports_other: '{{count}} reports failed',
     expiredCards_one: '{{count}} card expired',

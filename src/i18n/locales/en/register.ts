@@ -24,7 +24,7 @@ export const register = {
   headcount: {
     title: '{{headcount}} on site',
     emptyDetail: 'People appear here as they sign in',
-    overdue: '{{overdueCount}} over 12 h',
+    overdue: '{{overdueCount}} over 12\u00a0h',
     visitsToday_one: '{{count}} visit today',
     visitsToday_other: '{{count}} visits today',
     connected: 'Live',

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import {
   radii,
   sizes,
@@ -14,9 +15,6 @@ import { Icon } from '../graphics/Icon';
 import { Row } from '../layout/Flex';
 import { Typography } from '../text/Typography';
 
-/** With larger text, an action beside the message would leave it a few letters a line. */
-const MAX_INLINE_ACTION_FONT_SCALE = 1.3;
-
 interface BannerProps {
   tone: Tone;
   icon: LucideIcon;
@@ -29,8 +27,7 @@ interface BannerProps {
 export function Banner({ tone, icon, message, action, children }: BannerProps) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
-  const hasLargeText =
-    useWindowDimensions().fontScale > MAX_INLINE_ACTION_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const actionButton = action && (
     <Touchable
       onPress={() => action.onPress()}

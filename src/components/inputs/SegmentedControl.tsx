@@ -54,7 +54,6 @@ const useStyles = createThemedStyles(colors => ({
   pill: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
   },
   selectedPill: {

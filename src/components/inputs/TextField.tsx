@@ -72,6 +72,7 @@ export function TextField({
           <Typography
             variant="caption"
             color={length > characterLimit ? 'danger' : 'textSecondary'}
+            maxFontSizeMultiplier={1.15}
             style={inputProps.multiline && styles.multilineCounter}
           >
             {t('common.characterCount', { length, limit: characterLimit })}

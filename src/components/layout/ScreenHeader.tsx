@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
+import { FontScaleLimit } from '../text/FontScaleLimit';
 import { Typography } from '../text/Typography';
 import { Column, Row } from './Flex';
 
@@ -38,27 +39,29 @@ export function ScreenHeader({
         onPress={onBack ?? navigation.goBack}
       />
       <Column fills>
-        {title ? (
-          <Typography
-            role="heading"
-            variant="bodyStrong"
-            align="center"
-            numberOfLines={1}
-          >
-            {title}
-          </Typography>
-        ) : null}
-        {subtitle ? (
-          <Typography
-            variant="caption"
-            color="textSecondary"
-            align="center"
-            numberOfLines={1}
-          >
-            {subtitle}
-          </Typography>
-        ) : null}
-        {children}
+        <FontScaleLimit>
+          {title ? (
+            <Typography
+              role="heading"
+              variant="bodyStrong"
+              align="center"
+              numberOfLines={1}
+            >
+              {title}
+            </Typography>
+          ) : null}
+          {subtitle ? (
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              numberOfLines={1}
+            >
+              {subtitle}
+            </Typography>
+          ) : null}
+          {children}
+        </FontScaleLimit>
       </Column>
       <Row justify="flex-end" gap="sm" style={styles.action}>
         {action}

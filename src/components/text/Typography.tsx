@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   textVariants,
@@ -5,6 +6,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../themes';
+import { MaxFontScaleContext } from './FontScaleLimit';
 
 /** Text that is already large grows less with the system's text size, so that it still fits. */
 const maxFontScales: Partial<Record<TextVariant, number>> = {
@@ -27,9 +29,13 @@ export function Typography({
   ...textProps
 }: TypographyProps) {
   const colors = useColors();
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    maxFontScales[variant] ?? Infinity,
+  );
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         textVariants[variant],

@@ -9,12 +9,13 @@ import {
 } from '../../components';
 import { spacing } from '../../themes';
 
-/** On a shorter screen, the picture would push the form out of view. */
+/** On a shorter screen, or with larger text, the picture would push the form out of view. */
 const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
 
 export function LogInHero() {
   const { t } = useTranslation();
-  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
   return (
     <StatusCard style={styles.card}>
       <Row gap="md">

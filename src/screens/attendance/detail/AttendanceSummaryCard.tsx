@@ -6,6 +6,7 @@ import {
   Column,
   Divider,
   Row,
+  TextRow,
   Typography,
 } from '../../../components';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
@@ -50,17 +51,12 @@ export function AttendanceSummaryCard({
       </Row>
       <AttendanceTimes attendance={attendance} />
       <Divider />
-      <Row gap="md">
-        <Column fills>
-          <Typography variant="secondaryStrong">
-            {attendance.siteName}
-          </Typography>
-          <Typography variant="secondary" color="textSecondary">
-            {attendance.reason}
-          </Typography>
-        </Column>
-        <AttendanceStatusBadge attendance={attendance} />
-      </Row>
+      <TextRow trailing={<AttendanceStatusBadge attendance={attendance} />}>
+        <Typography variant="secondaryStrong">{attendance.siteName}</Typography>
+        <Typography variant="secondary" color="textSecondary">
+          {attendance.reason}
+        </Typography>
+      </TextRow>
     </Card>
   );
 }

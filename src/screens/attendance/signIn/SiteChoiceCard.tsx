@@ -3,9 +3,8 @@ import {
   Avatar,
   Button,
   Card,
-  Column,
   OptionSheet,
-  Row,
+  TextRow,
   Typography,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -25,30 +24,29 @@ export function SiteChoiceCard({ site, sites, onSelect }: SiteChoiceCardProps) {
   const showsAvatar = !useIsCompactLayout() && !canChangeSite;
   return (
     <Card>
-      <Row gap="md">
-        {showsAvatar && (
-          <Avatar name={site.name} tone="success" shape="square" />
-        )}
-        <Column fills>
-          <Typography variant="button">{site.name}</Typography>
-          <Typography
-            variant="secondary"
-            color="textSecondary"
-            numberOfLines={2}
-          >
-            {site.addressText}
-          </Typography>
-        </Column>
-        {canChangeSite && (
-          <Button
-            variant="secondary"
-            size="medium"
-            label={t('common.change')}
-            accessibilityLabel={t('attendance.signIn.changeSite')}
-            onPress={sheet.open}
-          />
-        )}
-      </Row>
+      <TextRow
+        leading={
+          showsAvatar && (
+            <Avatar name={site.name} tone="success" shape="square" />
+          )
+        }
+        trailing={
+          canChangeSite && (
+            <Button
+              variant="secondary"
+              size="medium"
+              label={t('common.change')}
+              accessibilityLabel={t('attendance.signIn.changeSite')}
+              onPress={sheet.open}
+            />
+          )
+        }
+      >
+        <Typography variant="button">{site.name}</Typography>
+        <Typography variant="secondary" color="textSecondary" numberOfLines={2}>
+          {site.addressText}
+        </Typography>
+      </TextRow>
       <OptionSheet
         isOpen={sheet.isOpen}
         title={t('attendance.signIn.chooseSite')}

@@ -37,7 +37,8 @@ export function SignatureStep() {
     formatDate(useToday(site.timeZone)),
   );
   const input = useSignatureInput();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
 
   const footer = (
     <>

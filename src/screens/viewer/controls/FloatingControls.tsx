@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, Button } from '../../../components';
+import { Banner, Button, FontScaleLimit } from '../../../components';
 import type { ViewerPage } from '../../../services/viewer/useViewerPage';
 import { spacing } from '../../../themes';
 import { MeasureControls } from '../measure/MeasureControls';
@@ -33,36 +33,38 @@ export function FloatingControls({
   const position = { page: page.pageIndex + 1, pageCount: page.pageCount };
   return (
     <View style={[styles.container, { bottom }]}>
-      {page.failedPageIndexes.includes(page.pageIndex) && (
-        <View style={styles.banner}>
-          <Banner
-            tone="danger"
-            icon={TriangleAlert}
-            message={t('viewer.damaged.page', position)}
+      <FontScaleLimit>
+        {page.failedPageIndexes.includes(page.pageIndex) && (
+          <View style={styles.banner}>
+            <Banner
+              tone="danger"
+              icon={TriangleAlert}
+              message={t('viewer.damaged.page', position)}
+            />
+          </View>
+        )}
+        {page.pageCount > 1 && (
+          <View style={styles.pageIndicator}>
+            <Button
+              variant="secondary"
+              size="medium"
+              label={t('viewer.pages.indicator', position)}
+              accessibilityLabel={t('viewer.pages.position', position)}
+              onPress={onShowPages}
+            />
+          </View>
+        )}
+        {!activeTool && <DocumentStepper />}
+        {activeTool?.name === 'measure' && <MeasureControls page={page} />}
+        {activeTool?.name === 'compare' && (
+          <ComparisonLegend
+            counterpart={activeTool.counterpart}
+            onChange={counterpart =>
+              onChangeTool({ name: 'compare', counterpart })
+            }
           />
-        </View>
-      )}
-      {page.pageCount > 1 && (
-        <View style={styles.pageIndicator}>
-          <Button
-            variant="secondary"
-            size="medium"
-            label={t('viewer.pages.indicator', position)}
-            accessibilityLabel={t('viewer.pages.position', position)}
-            onPress={onShowPages}
-          />
-        </View>
-      )}
-      {!activeTool && <DocumentStepper />}
-      {activeTool?.name === 'measure' && <MeasureControls page={page} />}
-      {activeTool?.name === 'compare' && (
-        <ComparisonLegend
-          counterpart={activeTool.counterpart}
-          onChange={counterpart =>
-            onChangeTool({ name: 'compare', counterpart })
-          }
-        />
-      )}
+        )}
+      </FontScaleLimit>
     </View>
   );
 }

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  Column,
   LinkButton,
   ProgressBar,
-  Row,
+  TextRow,
   Typography,
 } from '../../../components';
 import type { DocumentVersion } from '../../../services/documents/documentQueries';
@@ -36,18 +35,19 @@ export function DownloadProgress({
     <LoadingPreview thumbnailMediaId={version.thumbnailMediaId}>
       <View style={[styles.panel, { bottom }]}>
         <FloatingPanel>
-          <Row gap="md">
-            <Column fills>
-              <Typography variant="bodyStrong">{title}</Typography>
-              <Typography variant="secondary" color="textSecondary">
-                {t('viewer.download.progress', {
-                  completed: formatFileSize(version.sizeBytes * fraction),
-                  total: formatFileSize(version.sizeBytes),
-                })}
-              </Typography>
-            </Column>
-            <LinkButton label={t('common.cancel')} onPress={onCancel} />
-          </Row>
+          <TextRow
+            trailing={
+              <LinkButton label={t('common.cancel')} onPress={onCancel} />
+            }
+          >
+            <Typography variant="bodyStrong">{title}</Typography>
+            <Typography variant="secondary" color="textSecondary">
+              {t('viewer.download.progress', {
+                completed: formatFileSize(version.sizeBytes * fraction),
+                total: formatFileSize(version.sizeBytes),
+              })}
+            </Typography>
+          </TextRow>
           <ProgressBar fraction={fraction} accessibilityLabel={title} />
         </FloatingPanel>
       </View>

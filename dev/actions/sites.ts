@@ -48,3 +48,9 @@ export function archiveSite(
     body: { status: 'archived' },
   });
 }
+
+export function blockMember(manager: ApiUser, siteId: string, userId: string) {
+  return manager.api.put('/sites/{siteId}/members/{userId}/block', {
+    path: { siteId, userId },
+  });
+}

@@ -7,7 +7,12 @@ import {
   submitInduction,
 } from '../../dev/actions/inductions';
 import { createNotice } from '../../dev/actions/notices';
-import { createSite, joinSite } from '../../dev/actions/sites';
+import {
+  archiveSite,
+  blockMember,
+  createSite,
+  joinSite,
+} from '../../dev/actions/sites';
 import { writeSpecification } from '../../dev/sampleDocuments';
 import { drawCardPhoto } from '../../dev/sampleImages/cardPhoto';
 import { captureScreen } from '../support/captureScreen';
@@ -29,6 +34,7 @@ import {
 import {
   getButton,
   getText,
+  reconnectUntilVisible,
   setAirplaneMode,
   setPhoneSetting,
 } from '../support/phone';
@@ -185,18 +191,37 @@ test('a document deleted during the induction', async ({
   await manager.api.delete('/sites/{siteId}/documents/{documentId}', {
     path: { siteId: site.id, documentId: document.id },
   });
-  // Reconnecting reloads the list once it is stale.
-  await expect(async () => {
-    await setAirplaneMode(page, true);
-    await setAirplaneMode(page, false);
-    await expect(getText(page, /has removed this document/)).toBeVisible({
-      timeout: 2000,
-    });
-  }).toPass();
+  await reconnectUntilVisible(page, /has removed this document/);
   await captureScreen(page, 'induction-document-deleted');
 
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Next')).toBeEnabled();
+});
+
+test('a site archived during the induction', async ({
+  openApp,
+  manager,
+  worker,
+}) => {
+  const site = await createSite(manager, { name: LONG_SITE_NAME });
+  const page = await openApp(worker);
+  await startInduction(page, site.code);
+  await archiveSite(manager, site.id);
+  await reconnectUntilVisible(page, 'Site closed');
+  await captureScreen(page, 'induction-archived');
+});
+
+test('a worker blocked during the induction', async ({
+  openApp,
+  manager,
+  worker,
+}) => {
+  const site = await createSite(manager);
+  const page = await openApp(worker);
+  await startInduction(page, site.code);
+  await blockMember(manager, site.id, worker.id);
+  await reconnectUntilVisible(page, 'No access to this site');
+  await captureScreen(page, 'induction-blocked');
 });
 
 test('photos pending on another phone', async ({

@@ -1,5 +1,5 @@
 import { takeRollCall } from '../../dev/actions/rollCalls';
-import { createSite } from '../../dev/actions/sites';
+import { archiveSite, createSite } from '../../dev/actions/sites';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import {
@@ -7,6 +7,7 @@ import {
   getText,
   getTextField,
   logIn,
+  reconnectUntilVisible,
   setAirplaneMode,
 } from '../support/phone';
 import {
@@ -14,7 +15,7 @@ import {
   markSafe,
   openRollCall,
 } from '../support/rollCalls';
-import { openSite } from '../support/sites';
+import { captureAtText, openSite } from '../support/sites';
 
 const LONG_NAME =
   'Alexandria Wolfeschlegelsteinhausen-Featherstonehaugh Junior';
@@ -140,4 +141,45 @@ test('a roll call with no saved list', async ({
   await getTextField(page, 'Name').fill('Dana Cole');
   await getButton(page, 'Add as safe').click();
   await captureScreen(page, 'roll-call-added-without-list');
+});
+
+test('loading and load failure', async ({ manager, clock, openApp }) => {
+  const site = await createSite(manager);
+  await takeRollCall(manager, site.id, { now: clock.now() });
+  const page = await openApp(manager);
+  // Each skeleton shows while its query retries.
+  await page.route(/\/roll-calls/, route => route.abort());
+  await openRollCall(page);
+  await captureScreen(page, 'roll-call-past-loading');
+  await captureAtText(
+    page,
+    'Can’t load past roll calls',
+    'roll-call-past-load-failed',
+  );
+
+  await page.unrouteAll();
+  await page.route('**/roll-calls/*', route => route.abort());
+  await getButton(page, 'Try again').click();
+  await getButton(page, /0 safe/).click();
+  await captureScreen(page, 'roll-call-detail-loading');
+  await captureAtText(
+    page,
+    'Can’t load this roll call',
+    'roll-call-detail-load-failed',
+  );
+});
+
+test('the roll calls of an archived site', async ({
+  backend,
+  manager,
+  clock,
+  openApp,
+}) => {
+  const site = await createOccupiedSite(backend, manager, clock.now(), []);
+  await takeRollCall(manager, site.id, { now: clock.now() });
+  const page = await openApp(manager);
+  await openRollCall(page);
+  await archiveSite(manager, site.id);
+  await reconnectUntilVisible(page, /^This site is closed/);
+  await captureScreen(page, 'roll-call-archived');
 });

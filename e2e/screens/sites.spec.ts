@@ -1,7 +1,12 @@
 import { createUser } from '../../dev/actions/accounts';
 import { signInToSite } from '../../dev/actions/attendance';
 import { completeInduction } from '../../dev/actions/inductions';
-import { archiveSite, createSite, joinSite } from '../../dev/actions/sites';
+import {
+  archiveSite,
+  blockMember,
+  createSite,
+  joinSite,
+} from '../../dev/actions/sites';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { createInductionSite } from '../support/induction';
@@ -14,6 +19,7 @@ import {
 import { captureAtText, enterSiteCode, openSite } from '../support/sites';
 
 const HOUR_MS = 3_600_000;
+const MAX_FAILED_LOOKUPS = 10;
 const HARBOUR_STREET = {
   name: 'Harbour Street Fit-out',
   addressText: 'Level 3, 40 Harbour Street',
@@ -87,6 +93,24 @@ test('Enter site code', async ({ openApp, backend, manager, worker }) => {
   await captureScreen(page, 'sites-link-page');
 });
 
+test('refused site codes', async ({ openApp, manager, worker }) => {
+  const site = await createSite(manager);
+  await joinSite(worker, site);
+  await blockMember(manager, site.id, worker.id);
+  const page = await openApp(worker);
+
+  await enterSiteCode(page, site.code);
+  await captureAtText(page, /removed your access/, 'sites-lookup-blocked');
+
+  await Promise.allSettled(
+    Array.from({ length: MAX_FAILED_LOOKUPS }, () =>
+      joinSite(worker, { ...site, code: 'ZZZZZZ' }),
+    ),
+  );
+  await getTextField(page, 'Site code').fill('ZZZZZZ');
+  await captureAtText(page, /^Too many tries/, 'sites-lookup-rate-limited');
+});
+
 test('a worker’s Home and sites', async ({
   openApp,
   manager,
@@ -95,9 +119,7 @@ test('a worker’s Home and sites', async ({
 }) => {
   const blockedSite = await createSite(manager, LONG_SITE);
   await joinSite(worker, blockedSite);
-  await manager.api.put('/sites/{siteId}/members/{userId}/block', {
-    path: { siteId: blockedSite.id, userId: worker.id },
-  });
+  await blockMember(manager, blockedSite.id, worker.id);
   await joinSite(worker, await createSite(manager, HARBOUR_STREET));
   const { site } = await createInductionSite(manager);
   await completeInduction(worker, site, { now: clock.now() });

@@ -20,6 +20,15 @@ export function setAirplaneMode(page: Page, isOn: boolean) {
   return setPhoneSetting(page, 'offline', Number(isOn));
 }
 
+/** Waits for a change made on the server. Each reconnection reloads the queries that are stale. */
+export function reconnectUntilVisible(page: Page, text: string | RegExp) {
+  return expect(async () => {
+    await setAirplaneMode(page, true);
+    await setAirplaneMode(page, false);
+    await expect(getText(page, text)).toBeVisible({ timeout: 2000 });
+  }).toPass();
+}
+
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   EmptyState,
   Screen,
   ScreenHeader,
@@ -43,7 +44,7 @@ const componentsByStep: Record<InductionStep, ComponentType> = {
 
 export const InductionScreen = withSite(InductionLoader);
 
-function InductionLoader({ site }: SiteScreenProps<'Induction'>) {
+function InductionLoader({ site, navigation }: SiteScreenProps<'Induction'>) {
   const { t } = useTranslation();
   const { revision, revisionQuery } = useInductionRevision(site);
 
@@ -51,7 +52,15 @@ function InductionLoader({ site }: SiteScreenProps<'Induction'>) {
   if (site.status === 'archived' || site.membership.isBlocked) {
     const cause = site.membership.isBlocked ? 'blocked' : 'archived';
     return (
-      <Screen header={header}>
+      <Screen
+        header={header}
+        footer={
+          <Button
+            label={t('induction.unavailable.goHome')}
+            onPress={() => navigation.popToTop()}
+          />
+        }
+      >
         <EmptyState
           icon={Lock}
           tone="neutral"

@@ -22,7 +22,7 @@ export function useShareDownload<Path extends PathWith<'get'>>(apiPath: Path) {
       fileName,
       mimeType = 'application/pdf',
     }: SharedDownload<Path>) {
-      // The receiving app may read the file after the sheet closes, so it stays until the next launch.
+      // This directory is emptied at each launch and log-out.
       const path = `${directories.temporary}/${createRecordId()}`;
       await transfers.downloadFile(apiPath, parameters, path);
       await device.sharing.shareFile({

@@ -4,6 +4,7 @@ export const induction = {
   offline: 'No signal. Keep going, we’ll send it later.',
   finishLater: 'Finish later',
   unavailable: {
+    goHome: 'Back to Home',
     archived: {
       title: 'Site closed',
       message: 'This site no longer takes inductions.',

@@ -51,6 +51,8 @@ export const sites = {
       site_code_not_found:
         'Check it against the poster. Codes never use 0, O, 1 or I, and the manager may have changed it.',
       site_closed: 'This site no longer takes sign-ins. Ask the site manager.',
+      member_blocked: 'Talk to them before you start work.',
+      rate_limited: 'Meanwhile, the site manager can sign you in as a visitor.',
     },
     cameraHint: 'Next time, point your camera at the poster.',
     requirements: 'Have these ready',

@@ -3,7 +3,12 @@ import { Column, InlineError, Typography } from '../../../components';
 import { describeError } from '../../../services/api/describeError';
 import { hasErrorCode } from '../../../services/api/errors';
 
-const ERROR_CODES_WITH_HINT = ['site_code_not_found', 'site_closed'] as const;
+const ERROR_CODES_WITH_HINT = [
+  'site_code_not_found',
+  'site_closed',
+  'member_blocked',
+  'rate_limited',
+] as const;
 
 export function LookupRefusal({ error }: { error: Error }) {
   const { t } = useTranslation();

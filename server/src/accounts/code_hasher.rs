@@ -1,4 +1,5 @@
 use std::sync::Arc;
+use std::thread::available_parallelism;
 
 use anyhow::Context;
 use argon2::Argon2;
@@ -6,8 +7,8 @@ use argon2::password_hash::phc::PasswordHash;
 use argon2::password_hash::{PasswordHasher, PasswordVerifier};
 use tokio::sync::Semaphore;
 
-/// Each hash takes 19 MiB and a whole core. One at a time leaves a core for sign-ins.
-const MAX_CONCURRENT_HASHES: usize = 1;
+/// Each hash takes 19 MiB and a whole core.
+const MAX_CONCURRENT_HASHES: usize = 4;
 
 pub struct CodeHasher {
     permits: Arc<Semaphore>,
@@ -15,8 +16,11 @@ pub struct CodeHasher {
 
 impl Default for CodeHasher {
     fn default() -> Self {
+        // Half of the cores stay free for sign-ins.
+        let core_count = available_parallelism().map_or(1, usize::from);
+        let permit_count = (core_count / 2).clamp(1, MAX_CONCURRENT_HASHES);
         Self {
-            permits: Arc::new(Semaphore::new(MAX_CONCURRENT_HASHES)),
+            permits: Arc::new(Semaphore::new(permit_count)),
         }
     }
 }

@@ -3,6 +3,7 @@
 
 pub mod account_deletion;
 pub mod accounts;
+pub mod allocator;
 pub mod attendance;
 pub mod backup;
 pub mod board;

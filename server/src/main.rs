@@ -8,11 +8,7 @@ use tallygate_server::clock::SystemClock;
 use tallygate_server::config::Config;
 use tallygate_server::messaging::mail::Mailer;
 use tallygate_server::state::{AppState, Dependencies};
-use tallygate_server::{backup, http, jobs, rendering, telemetry};
-
-// glibc's allocator keeps the memory of every argon2 hash resident.
-#[global_allocator]
-static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+use tallygate_server::{allocator, backup, http, jobs, rendering, telemetry};
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -59,6 +55,7 @@ fn main() -> anyhow::Result<()> {
 #[actix_web::main]
 async fn serve(config: Config) -> anyhow::Result<()> {
     config.validate()?;
+    allocator::disable_purge_delay();
     telemetry::init_tracing("info");
     let listener = TcpListener::bind(config.listen_address)
         .with_context(|| format!("cannot listen on {}", config.listen_address))?;

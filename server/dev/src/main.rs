@@ -9,11 +9,8 @@ use serde_json::json;
 use tallygate_dev::clock::FakeClock;
 use tallygate_dev::control::start_control_server;
 use tallygate_dev::server::{DevServer, DevServerOptions};
-use tallygate_server::{jobs, rendering, telemetry};
+use tallygate_server::{allocator, jobs, rendering, telemetry};
 use url::Url;
-
-#[global_allocator]
-static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 
 #[derive(Parser)]
 #[command(about)]
@@ -51,6 +48,7 @@ fn main() -> anyhow::Result<()> {
 
 #[actix_web::main]
 async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
+    allocator::disable_purge_delay();
     telemetry::init_tracing("error,tallygate_server=warn,tallygate_dev=info");
     let options = DevServerOptions {
         listener: bind_listener(arguments.listen_address)?,

@@ -91,6 +91,11 @@ export function getBoundingRect(points: Point[]): Rect {
   };
 }
 
+export function containsPoint(rect: Rect, { x, y }: Point): boolean {
+  const [start, end] = getCorners(rect);
+  return x >= start.x && x <= end.x && y >= start.y && y <= end.y;
+}
+
 export function intersectRects(first: Rect, second: Rect): Rect | null {
   const x = Math.max(first.x, second.x);
   const y = Math.max(first.y, second.y);
@@ -99,27 +104,12 @@ export function intersectRects(first: Rect, second: Rect): Rect | null {
   return width > 0 && height > 0 ? { x, y, width, height } : null;
 }
 
-/** The smallest rectangle around the parts of `rect` outside `covers`, or null if there are none. */
-export function getUncoveredRect(rect: Rect, covers: Rect[]): Rect | null {
-  let parts = [rect];
-  for (const cover of covers) {
-    parts = parts.flatMap(part => subtractRect(part, cover));
-  }
-  return parts.length > 0 ? getBoundingRect(parts.flatMap(getCorners)) : null;
-}
-
-/** The parts of `rect` that lie above, below, left and right of `cover`. */
-export function subtractRect(rect: Rect, cover: Rect): Rect[] {
-  const overlap = intersectRects(rect, cover);
-  if (!overlap) {
-    return [rect];
-  }
-  const [, rectEnd] = getCorners(rect);
-  const [, overlapEnd] = getCorners(overlap);
-  return [
-    { ...rect, height: overlap.y - rect.y },
-    { ...rect, y: overlapEnd.y, height: rectEnd.y - overlapEnd.y },
-    { ...overlap, x: rect.x, width: overlap.x - rect.x },
-    { ...overlap, x: overlapEnd.x, width: rectEnd.x - overlapEnd.x },
-  ].filter(part => part.width > 0 && part.height > 0);
+/** Enlarges `rect` until each edge is at a multiple of `cellSize`. */
+export function snapToGrid(rect: Rect, cellSize: number): Rect {
+  const [start, end] = getCorners(scaleRect(rect, 1 / cellSize));
+  const cells = getBoundingRect([
+    { x: Math.floor(start.x), y: Math.floor(start.y) },
+    { x: Math.ceil(end.x), y: Math.ceil(end.y) },
+  ]);
+  return scaleRect(cells, cellSize);
 }

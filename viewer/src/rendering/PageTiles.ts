@@ -1,15 +1,18 @@
 import type { RenderRequest } from '../documents/DocumentSource';
 import {
-  expandRect,
-  getUncoveredRect,
+  containsPoint,
+  getCenter,
   intersectRects,
-  subtractRect,
+  snapToGrid,
   toRect,
   type Rect,
 } from '../geometry';
+import { findUncoveredRect } from './findUncoveredRect';
 
-/** How far beyond the view details reach, in device pixels: about half the width of a phone. */
-const MARGIN_PIXELS = 600;
+/** How far beyond the view details reach, in device pixels: a drag across the width of a phone. */
+const MARGIN_PIXELS = 1200;
+/** The margin moves in steps, so that small pans do not each add thin tiles. */
+const MARGIN_STEP_PIXELS = 128;
 
 export interface Tile extends RenderRequest {
   bitmap: ImageBitmap;
@@ -20,7 +23,7 @@ export interface Tile extends RenderRequest {
  * method, `view` is the request that would render all of that part.
  */
 export class PageTiles {
-  /** These all have one scale. */
+  /** These all have one scale. None overlaps another, which bounds their memory. */
   private details: Tile[] = [];
 
   constructor(private readonly preview: Tile) {}
@@ -35,7 +38,7 @@ export class PageTiles {
       : this.details;
   }
 
-  /** After a pan, this is only the strip that has come into view. */
+  /** A part of `view` that no sharp tile covers. */
   findMissingRegion(view: RenderRequest): Rect | null {
     if (this.isPreviewSharp(view)) {
       return null;
@@ -43,27 +46,22 @@ export class PageTiles {
     const sharpRegions = this.details
       .filter(detail => hasSameScale(detail, view))
       .map(detail => detail.region);
-    return getUncoveredRect(view.region, sharpRegions);
+    return findUncoveredRect(view.region, sharpRegions);
   }
 
   /** A missing part of one side of the margin around `view`. */
   findMissingMargin(view: RenderRequest): Rect | null {
-    const missingRegion = subtractRect(addMargin(view), view.region)
+    const missingRegion = listMarginRegions(view)
       .map(region => this.findMissingRegion({ ...view, region }))
       .find(region => region !== null);
     return missingRegion ?? null;
   }
 
-  /** Also frees each earlier detail that no longer contributes to `view` or its margin. */
+  /** Also frees each earlier detail that has another scale or is no longer near `view`. */
   addDetail(tile: Tile, view: RenderRequest): void {
-    this.retainDetails(detail => {
-      const nearbyRegion = intersectRects(detail.region, addMargin(view));
-      return (
-        hasSameScale(detail, tile) &&
-        nearbyRegion !== null &&
-        getUncoveredRect(nearbyRegion, [tile.region]) !== null
-      );
-    });
+    this.retainDetails(
+      detail => hasSameScale(detail, tile) && isNearView(detail.region, view),
+    );
     this.details.push(tile);
   }
 
@@ -88,10 +86,28 @@ export class PageTiles {
   }
 }
 
-function addMargin({ region, scaledSize }: RenderRequest): Rect {
+/** The four sides, in reading order. The corners would add half as much memory again. */
+function listMarginRegions({ region, scaledSize }: RenderRequest): Rect[] {
+  const { x, y, width, height } = region;
+  return [
+    { ...region, x: x + width, width: MARGIN_PIXELS },
+    { ...region, x: x - MARGIN_PIXELS, width: MARGIN_PIXELS },
+    { ...region, y: y + height, height: MARGIN_PIXELS },
+    { ...region, y: y - MARGIN_PIXELS, height: MARGIN_PIXELS },
+  ].flatMap(
+    side =>
+      intersectRects(
+        snapToGrid(side, MARGIN_STEP_PIXELS),
+        toRect(scaledSize),
+      ) ?? [],
+  );
+}
+
+/** True if `region` is partly in view, or mostly in a side of the margin. */
+function isNearView(region: Rect, view: RenderRequest): boolean {
   return (
-    intersectRects(expandRect(region, MARGIN_PIXELS), toRect(scaledSize)) ??
-    region
+    intersectRects(region, view.region) !== null ||
+    listMarginRegions(view).some(side => containsPoint(side, getCenter(region)))
   );
 }
 

@@ -6,7 +6,11 @@ import type {
 import type { PagePlacement } from '../viewport/placement';
 import type { Viewport } from '../viewport/Viewport';
 import { PageTiles, type Tile } from './PageTiles';
-import { buildDetailRequest, buildPreviewRequest } from './requests';
+import {
+  buildCenterPixelRequest,
+  buildDetailRequest,
+  buildPreviewRequest,
+} from './requests';
 
 /** How many pages either side of the visible ones keep their previews. */
 const RETAINED_PAGE_DISTANCE = 2;
@@ -25,6 +29,7 @@ interface RenderJob {
 export class RenderScheduler {
   private readonly tilesByPageIndex = new Map<number, PageTiles>();
   private readonly failedPageIndexes = new Set<number>();
+  private lastRenderedPageIndex: number | null = null;
   private isSettled = false;
   private isRunning = false;
 
@@ -68,9 +73,10 @@ export class RenderScheduler {
   }
 
   private async runJob({ request, storeTile }: RenderJob): Promise<void> {
+    this.lastRenderedPageIndex = request.pageIndex;
     try {
-      const imageData = await this.source.renderRegion(request);
-      storeTile({ ...request, bitmap: await createImageBitmap(imageData) });
+      const bitmap = await this.source.renderRegion(request);
+      storeTile({ ...request, bitmap });
     } catch (error) {
       console.warn(`cannot render pageIndex ${request.pageIndex}`, error);
       this.failedPageIndexes.add(request.pageIndex);
@@ -78,7 +84,7 @@ export class RenderScheduler {
     }
   }
 
-  /** In order of urgency: the current page, the other visible pages, then what a pan would reach. */
+  /** In order of urgency: the current page, the other visible pages, then what a gesture would need. */
   private findNextJob(): RenderJob | undefined {
     const currentPage = this.viewport.getCurrentPage();
     const pages = [
@@ -93,6 +99,7 @@ export class RenderScheduler {
             this.buildDetailJob(page, 'view'),
           ]),
           this.buildDetailJob(currentPage, 'margin'),
+          this.buildWarmUpJob(currentPage),
         ]
       : pages.map(page => this.buildPreviewJob(page));
     return jobs.find(job => job !== null);
@@ -143,6 +150,26 @@ export class RenderScheduler {
         storeTile: tile => tiles.addDetail(tile, view),
       }
     );
+  }
+
+  /**
+   * Rendering another page closes `page`. Rendering one pixel of it parses it again, and decodes it
+   * if it is a scan, so that the next zoom waits for neither.
+   */
+  private buildWarmUpJob({
+    pageIndex,
+    pageSize,
+  }: PagePlacement): RenderJob | null {
+    if (
+      this.lastRenderedPageIndex === pageIndex ||
+      this.failedPageIndexes.has(pageIndex)
+    ) {
+      return null;
+    }
+    return {
+      request: buildCenterPixelRequest(pageIndex, pageSize),
+      storeTile: tile => tile.bitmap.close(),
+    };
   }
 
   private buildViewRequest(page: PagePlacement): RenderRequest | null {

@@ -59,3 +59,13 @@ export function buildDetailRequest(
   );
   return region && { pageIndex: page.pageIndex, scaledSize, region };
 }
+
+export function buildCenterPixelRequest(
+  pageIndex: number,
+  pageSize: Size,
+): RenderRequest {
+  const scaledSize = scaleToPixels(pageSize, 1);
+  const x = Math.floor(scaledSize.width / 2);
+  const y = Math.floor(scaledSize.height / 2);
+  return { pageIndex, scaledSize, region: { x, y, width: 1, height: 1 } };
+}

@@ -1,39 +1,39 @@
 import { createHash } from 'node:crypto';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 
-export const VIEWER_PAGE_PATH = path.resolve('viewer/build/viewer.html');
-
+const OUTPUT_DIRECTORY = path.resolve('viewer/build');
 const WASM_PATH = 'node_modules/@embedpdf/pdfium/dist/pdfium.wasm';
 
+export const VIEWER_PAGE_PATH = path.join(OUTPUT_DIRECTORY, 'viewer.html');
+
 /**
- * Writes the viewer page as one file. Everything is inline, because module scripts, worker files
- * and `fetch` all fail on a page that is loaded from `file://`.
+ * Writes the viewer page, and PDFium beside it. The scripts are inline, because module scripts,
+ * worker files and `fetch` all fail on a page that is loaded from `file://`. PDFium is read like a
+ * document instead, because parsing it as inline base64 would delay every first page.
  */
 export async function buildViewer(): Promise<void> {
-  const [template, style, pageScript, workerScript, wasmBase64] =
-    await Promise.all([
-      readFile('viewer/src/index.html', 'utf8'),
-      bundleFile('viewer/src/style.css'),
-      bundleFile('viewer/src/main.ts'),
-      bundleFile('viewer/src/worker/main.ts'),
-      readFile(WASM_PATH, 'base64'),
-    ]);
+  const [template, style, pageScript, workerScript] = await Promise.all([
+    readFile('viewer/src/index.html', 'utf8'),
+    bundleFile('viewer/src/style.css'),
+    bundleFile('viewer/src/main.ts'),
+    bundleFile('viewer/src/worker/main.ts'),
+  ]);
   const head = `
     <meta http-equiv="Content-Security-Policy" content="${buildSecurityPolicy(pageScript)}">
     <style>${style}</style>`;
   const scripts = `
     <script type="text/plain" id="worker-script">${workerScript}</script>
-    <script type="text/plain" id="pdfium-wasm">${wasmBase64}</script>
     <script>${pageScript}</script>`;
   // A replacement function keeps `$` sequences in the scripts literal.
   const html = template
     .replace('<!-- head -->', () => head)
     .replace('<!-- scripts -->', () => scripts);
 
-  await mkdir(path.dirname(VIEWER_PAGE_PATH), { recursive: true });
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await writeFile(VIEWER_PAGE_PATH, html);
+  await copyFile(WASM_PATH, path.join(OUTPUT_DIRECTORY, 'pdfium.wasm'));
 }
 
 async function bundleFile(entryPath: string): Promise<string> {

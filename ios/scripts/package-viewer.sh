@@ -4,4 +4,4 @@ set -eu
 
 cd "$SRCROOT/.."
 PATH="$(dirname "$NODE_BINARY"):$PATH" npm run build:viewer
-cp viewer/build/viewer.html "$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH/"
+cp viewer/build/viewer.html viewer/build/pdfium.wasm "$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH/"

@@ -9,14 +9,13 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
 );
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
+const PACKAGED_FILE_NAMES = ['viewer.html', 'pdfium.wasm'];
+
 beforeAll(() => {
-  contentsByPath.set(
-    Platform.select({
-      android: '/assets/viewer.html',
-      ios: '/bundle/viewer.html',
-    }),
-    'page',
-  );
+  const directory = Platform.select({ android: '/assets', ios: '/bundle' });
+  for (const fileName of PACKAGED_FILE_NAMES) {
+    contentsByPath.set(`${directory}/${fileName}`, `content of ${fileName}`);
+  }
 });
 
 async function renderWebView(props = {}) {
@@ -28,11 +27,16 @@ function getWebView() {
   return screen.UNSAFE_getByType('WebView');
 }
 
-it('copies the packaged page beside the documents', async () => {
-  await renderWebView();
+it.each(PACKAGED_FILE_NAMES)(
+  'copies %s beside the documents',
+  async fileName => {
+    await renderWebView();
 
-  expect(contentsByPath.get(toAbsolutePath('viewer.html'))).toBe('page');
-});
+    expect(contentsByPath.get(toAbsolutePath(fileName))).toBe(
+      `content of ${fileName}`,
+    );
+  },
+);
 
 it('loads the page with read access to the files directory', async () => {
   await renderWebView();

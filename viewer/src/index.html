@@ -6,6 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no"
     />
+    <link id="pdfium-wasm" href="pdfium.wasm" />
     <!-- head -->
   </head>
   <body>

@@ -8,13 +8,24 @@ const BRIDGE_HTML = `<!doctype html><script>
 </script>`;
 
 /** Fetched at launch, so that documents open with no network, as they do on a phone. */
-const pageUrlPromise = fetch('/viewer.html').then(async response =>
-  URL.createObjectURL(
-    new Blob([BRIDGE_HTML, await response.blob()], { type: 'text/html' }),
-  ),
-);
+const pageUrlPromise = loadPage();
 
 const getPageUrl = () => pageUrlPromise;
+
+async function loadPage(): Promise<string> {
+  const [html, wasm] = await Promise.all([
+    fetch('/viewer.html').then(response => response.text()),
+    fetch('/pdfium.wasm').then(response => response.blob()),
+  ]);
+  // A page at a blob URL cannot resolve a relative link.
+  const linkedHtml = html.replace(
+    'href="pdfium.wasm"',
+    `href="${URL.createObjectURL(wasm)}"`,
+  );
+  return URL.createObjectURL(
+    new Blob([BRIDGE_HTML, linkedHtml], { type: 'text/html' }),
+  );
+}
 
 export function BrowserViewerWebView({
   ref,

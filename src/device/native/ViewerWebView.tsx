@@ -11,21 +11,24 @@ import type { ViewerWebViewProps } from '../components';
 import { memoizeAsync } from './memoizeAsync';
 import { FILES_DIRECTORY, prepareTargetPath, toFileUri } from './paths';
 
-const PAGE_FILE_NAME = 'viewer.html';
-
 /**
  * Copies the packaged page beside the documents, because iOS grants a WebView one readable
  * directory, and resolves to its URI. It runs once a launch, so an app update replaces the copy.
  */
 const installViewerPage = memoizeAsync(async () => {
-  const pagePath = await prepareTargetPath(PAGE_FILE_NAME);
-  if (Platform.OS === 'android') {
-    await copyFileAssets(PAGE_FILE_NAME, pagePath);
-  } else {
-    await copyFile(`${MainBundlePath}/${PAGE_FILE_NAME}`, pagePath);
-  }
-  return toFileUri(pagePath);
+  await copyPackagedFile('pdfium.wasm');
+  return toFileUri(await copyPackagedFile('viewer.html'));
 });
+
+async function copyPackagedFile(fileName: string): Promise<string> {
+  const targetPath = await prepareTargetPath(fileName);
+  if (Platform.OS === 'android') {
+    await copyFileAssets(fileName, targetPath);
+  } else {
+    await copyFile(`${MainBundlePath}/${fileName}`, targetPath);
+  }
+  return targetPath;
+}
 
 export function ViewerWebView({
   ref,

@@ -6,15 +6,11 @@ import { readFile } from './readFile';
 
 /** Opens the PDF in a worker of its own, so that rendering never blocks a gesture. */
 export async function openPdf(uri: string): Promise<DocumentSource> {
-  const script = new Blob([readInlineAsset('worker-script')], {
-    type: 'text/javascript',
-  });
-  const worker = wrap<PdfWorker>(new Worker(URL.createObjectURL(script)));
-  const content = await readFile(uri);
-  const pdf = await worker.loadDocument(
-    readInlineAsset('pdfium-wasm'),
-    transfer(content, [content]),
-  );
+  const [loadDocument, content] = await Promise.all([
+    startEngine(),
+    readFile(uri),
+  ]);
+  const pdf = await loadDocument(transfer(content, [content]));
   const [pageSizes, bookmarks] = await Promise.all([
     pdf.listPageSizes(),
     pdf.listBookmarks(),
@@ -28,6 +24,14 @@ export async function openPdf(uri: string): Promise<DocumentSource> {
   };
 }
 
-function readInlineAsset(id: string): string {
-  return getElement<HTMLScriptElement>(id).text;
+async function startEngine() {
+  const script = getElement<HTMLScriptElement>('worker-script').text;
+  const scriptUrl = URL.createObjectURL(
+    new Blob([script], { type: 'text/javascript' }),
+  );
+  const worker = wrap<PdfWorker>(new Worker(scriptUrl));
+  const wasmBinary = await readFile(
+    getElement<HTMLLinkElement>('pdfium-wasm').href,
+  );
+  return worker.loadEngine(transfer(wasmBinary, [wasmBinary]));
 }

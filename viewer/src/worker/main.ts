@@ -3,8 +3,12 @@ import { PdfDocument } from './PdfDocument';
 import { loadPdfium } from './pdfium';
 
 const pdfWorker = {
-  async loadDocument(wasmBase64: string, content: ArrayBuffer) {
-    return proxy(new PdfDocument(await loadPdfium(wasmBase64), content));
+  /** Resolves to a function that loads a document. */
+  async loadEngine(wasmBinary: ArrayBuffer) {
+    const api = await loadPdfium(wasmBinary);
+    return proxy((content: ArrayBuffer) =>
+      proxy(new PdfDocument(api, content)),
+    );
   },
 };
 

@@ -34,6 +34,10 @@ export function getMidpoint(first: Point, second: Point): Point {
   return scalePoint(addPoints(first, second), 0.5);
 }
 
+export function getArea({ width, height }: Size): number {
+  return width * height;
+}
+
 export function scaleSize({ width, height }: Size, factor: number): Size {
   return { width: width * factor, height: height * factor };
 }

@@ -3,6 +3,7 @@ import type {
   DocumentSource,
   RenderRequest,
 } from '../documents/DocumentSource';
+import { getArea } from '../geometry';
 import type { PagePlacement } from '../viewport/placement';
 import type { Viewport } from '../viewport/Viewport';
 import { PageTiles, type Tile } from './PageTiles';
@@ -67,7 +68,6 @@ export class RenderScheduler {
     for (let job = this.findNextJob(); job; job = this.findNextJob()) {
       await this.runJob(job);
       this.freeHiddenTiles();
-      this.onChange();
     }
     this.isRunning = false;
   }
@@ -76,11 +76,16 @@ export class RenderScheduler {
     this.lastRenderedPageIndex = request.pageIndex;
     try {
       const bitmap = await this.source.renderRegion(request);
+      const wasViewSharp = this.isViewSharp();
       storeTile({ ...request, bitmap });
+      if (!wasViewSharp) {
+        this.onChange();
+      }
     } catch (error) {
       console.warn(`cannot render pageIndex ${request.pageIndex}`, error);
       this.failedPageIndexes.add(request.pageIndex);
       postEvent({ type: 'pageFailed', pageIndex: request.pageIndex });
+      this.onChange();
     }
   }
 
@@ -111,7 +116,7 @@ export class RenderScheduler {
       .flatMap(({ pageIndex }) => [pageIndex + 1, pageIndex - 1])
       .filter(pageIndex => {
         const size = this.source.pageSizes[pageIndex];
-        return size && size.width * size.height <= MAX_PREFETCH_PAGE_AREA;
+        return size && getArea(size) <= MAX_PREFETCH_PAGE_AREA;
       })
       .map(pageIndex => this.viewport.getPage(pageIndex));
   }

@@ -1,4 +1,4 @@
-import { getCorners, intersectRects, type Rect } from '../geometry';
+import { getArea, getCorners, intersectRects, type Rect } from '../geometry';
 
 const AXES = [
   { start: 'y', length: 'height' },
@@ -11,7 +11,10 @@ export function findUncoveredRect(bounds: Rect, covers: Rect[]): Rect | null {
   for (const cover of covers) {
     parts = parts.flatMap(part => subtractRect(part, cover));
   }
-  return parts[0] ? enlargeRect(parts[0], bounds, covers) : null;
+  const [largestPart] = parts.sort(
+    (first, second) => getArea(second) - getArea(first),
+  );
+  return largestPart ? enlargeRect(largestPart, bounds, covers) : null;
 }
 
 /** The parts of `rect` that lie above, below, left and right of `cover`. */

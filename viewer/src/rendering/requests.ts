@@ -1,6 +1,7 @@
 import type { RenderRequest } from '../documents/DocumentSource';
 import {
   expandRect,
+  getArea,
   getBoundingRect,
   getCorners,
   intersectRects,
@@ -28,7 +29,7 @@ export function buildPreviewRequest(
 ): RenderRequest {
   const previewScale = Math.min(
     (scale / zoom) * devicePixelRatio,
-    Math.sqrt(MAX_PREVIEW_PIXELS / (pageSize.width * pageSize.height)),
+    Math.sqrt(MAX_PREVIEW_PIXELS / getArea(pageSize)),
   );
   const scaledSize = scaleToPixels(pageSize, previewScale);
   return { pageIndex, scaledSize, region: toRect(scaledSize) };

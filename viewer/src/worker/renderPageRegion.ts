@@ -3,7 +3,8 @@ import { withBuffer, type Pdfium } from './pdfium';
 
 const BYTES_PER_PIXEL = 4;
 const OPAQUE_WHITE = 0xffffffff;
-const FPDF_BITMAP_BGRA = 4;
+/** Drawing is quicker without an alpha channel. The fourth byte keeps the fill's value. */
+const FPDF_BITMAP_BGRX = 3;
 /** Draws annotations, which is how consultants mark up a drawing. */
 const FPDF_ANNOT = 0x01;
 /** Writes RGBA, as a canvas expects. */
@@ -22,7 +23,7 @@ export function renderPageRegion(
     const bitmap = api.FPDFBitmap_CreateEx(
       width,
       height,
-      FPDF_BITMAP_BGRA,
+      FPDF_BITMAP_BGRX,
       pointer,
       stride,
     );

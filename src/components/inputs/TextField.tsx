@@ -10,6 +10,7 @@ import {
   useColors,
 } from '../../themes';
 import { countCharacters } from '../../utils/text';
+import { MAX_FONT_SCALE } from '../text/FontScaleLimit';
 import { Typography } from '../text/Typography';
 import { Field, useInputBoxStyle, type FieldProps } from './Field';
 
@@ -53,7 +54,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.success}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}

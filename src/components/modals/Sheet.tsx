@@ -19,6 +19,7 @@ import {
 } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Row } from '../layout/Flex';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '../text/FontScaleLimit';
 import { Typography } from '../text/Typography';
 
 export interface SheetProps {
@@ -71,51 +72,56 @@ export function Sheet({
       supportedOrientations={['portrait', 'landscape']}
       style={[styles.modal, { paddingTop: insets.top + spacing.xxl }]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        // A Screen behind the sheet must not scroll to an input that is in the sheet.
-        onFocus={event => event.stopPropagation()}
-        style={[styles.sheet, !isScrollable && styles.fill]}
-      >
-        <Row gap="md" style={styles.header}>
-          <Column fills>
-            <Typography role="heading" variant="title" style={styles.title}>
-              {title}
-            </Typography>
-            {subtitle ? (
-              <Typography color="textSecondary" numberOfLines={3}>
-                {subtitle}
-              </Typography>
-            ) : null}
-          </Column>
-          <View style={styles.closeButton}>
-            <IconButton
-              icon={X}
-              accessibilityLabel={t('common.close')}
-              onPress={onClose}
-            />
-          </View>
-        </Row>
-        {isScrollable ? (
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.content, styles.fill]}>{children}</View>
-        )}
-        <View
-          style={[
-            styles.footer,
-            { paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.lg) },
-          ]}
+      {/* A sheet has room for large text, even when the control that opens it has not. */}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          // A Screen behind the sheet must not scroll to an input that is in the sheet.
+          onFocus={event => event.stopPropagation()}
+          style={[styles.sheet, !isScrollable && styles.fill]}
         >
-          {footer}
-        </View>
-      </KeyboardAvoidingView>
+          <Row gap="md" style={styles.header}>
+            <Column fills>
+              <Typography role="heading" variant="title" style={styles.title}>
+                {title}
+              </Typography>
+              {subtitle ? (
+                <Typography color="textSecondary" numberOfLines={3}>
+                  {subtitle}
+                </Typography>
+              ) : null}
+            </Column>
+            <View style={styles.closeButton}>
+              <IconButton
+                icon={X}
+                accessibilityLabel={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+          </Row>
+          {isScrollable ? (
+            <ScrollView
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.fill]}>{children}</View>
+          )}
+          <View
+            style={[
+              styles.footer,
+              {
+                paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.lg),
+              },
+            ]}
+          >
+            {footer}
+          </View>
+        </KeyboardAvoidingView>
+      </MaxFontScaleContext>
     </Modal>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { MAX_REGULAR_FONT_SCALE } from '../../hooks/useHasLargeText';
 import { createThemedStyles, radii, sizes, spacing } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
 import { Typography } from '../text/Typography';
@@ -32,7 +33,7 @@ export function SegmentedControl<Value extends string>({
                 variant="secondaryStrong"
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}
               >
                 {option.label}
               </Typography>

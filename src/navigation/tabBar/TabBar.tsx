@@ -5,6 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Touchable, Typography } from '../../components';
+import { MAX_REGULAR_FONT_SCALE } from '../../hooks/useHasLargeText';
 import { spacing } from '../../themes';
 import type { TabParams } from '../routes';
 import { AttendanceButton } from './AttendanceButton';
@@ -63,7 +64,7 @@ function Tab({ icon, label, isSelected, onPress }: TabProps) {
       <Typography
         variant="captionStrong"
         color={color}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}
       >
         {label}
       </Typography>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   CraneIllustration,
   Row,
@@ -7,6 +7,7 @@ import {
   TallyMark,
   Typography,
 } from '../../components';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { spacing } from '../../themes';
 
 /** On a shorter screen, or with larger text, the picture would push the form out of view. */
@@ -14,8 +15,7 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
 
 export function LogInHero() {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const isTall = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const isTall = useIsTallWindow(MIN_HEIGHT_FOR_ILLUSTRATION);
   return (
     <StatusCard style={styles.card}>
       <Row gap="md">

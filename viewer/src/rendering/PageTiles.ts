@@ -59,8 +59,12 @@ export class PageTiles {
 
   /** Also frees each earlier detail that has another scale or is no longer near `view`. */
   addDetail(tile: Tile, view: RenderRequest): void {
+    const marginRegions = listMarginRegions(view);
+    const isNearView = ({ region }: Tile) =>
+      intersectRects(region, view.region) !== null ||
+      marginRegions.some(side => containsPoint(side, getCenter(region)));
     this.retainDetails(
-      detail => hasSameScale(detail, tile) && isNearView(detail.region, view),
+      detail => hasSameScale(detail, tile) && isNearView(detail),
     );
     this.details.push(tile);
   }
@@ -100,14 +104,6 @@ function listMarginRegions({ region, scaledSize }: RenderRequest): Rect[] {
         snapToGrid(side, MARGIN_STEP_PIXELS),
         toRect(scaledSize),
       ) ?? [],
-  );
-}
-
-/** True if `region` is partly in view, or mostly in a side of the margin. */
-function isNearView(region: Rect, view: RenderRequest): boolean {
-  return (
-    intersectRects(region, view.region) !== null ||
-    listMarginRegions(view).some(side => containsPoint(side, getCenter(region)))
   );
 }
 

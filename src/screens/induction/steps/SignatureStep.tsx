@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   Button,
   InlineError,
@@ -8,6 +8,7 @@ import {
   Typography,
 } from '../../../components';
 import { useDevice } from '../../../device';
+import { useIsTallWindow } from '../../../hooks/useIsTallWindow';
 import { useToday } from '../../../hooks/useToday';
 import { useProfile } from '../../../services/profile/profileHooks';
 import {
@@ -37,8 +38,7 @@ export function SignatureStep() {
     formatDate(useToday(site.timeZone)),
   );
   const input = useSignatureInput();
-  const { height, fontScale } = useWindowDimensions();
-  const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useIsTallWindow(MIN_TALL_WINDOW_HEIGHT);
 
   const footer = (
     <>

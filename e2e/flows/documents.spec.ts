@@ -119,7 +119,7 @@ test('after Save all, a plan opens offline following a restart @documents', asyn
   await openDocuments(page, 'Plans & specs');
 
   await expect(
-    getText(page, /^No signal\. All 2 saved\. Last checked 2:4\d\spm\.$/),
+    getText(page, /^No signal\. All 2 saved\. Last checked 2:4\d\u00a0pm\.$/),
   ).toBeVisible();
   await getButton(page, /^A-101/).click();
   await waitForRenderedDocument(page);

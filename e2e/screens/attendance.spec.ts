@@ -234,5 +234,9 @@ test('a visitor signed in from a slow clock', async ({
   const page = await openApp(manager);
   await openBoard(page);
   await getText(page, LONG_PERSON_NAME).click();
-  await captureWhenVisible(page, /clock was 2\sh slow/, 'visit-clock-warning');
+  await captureWhenVisible(
+    page,
+    /clock was 2\u00a0h slow/,
+    'visit-clock-warning',
+  );
 });

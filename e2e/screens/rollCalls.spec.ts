@@ -143,11 +143,10 @@ test('a roll call with no saved list', async ({
   await captureScreen(page, 'roll-call-added-without-list');
 });
 
-test('loading and load failure', async ({ manager, clock, openApp }) => {
-  const site = await createSite(manager);
-  await takeRollCall(manager, site.id, { now: clock.now() });
+test('past roll calls that fail to load', async ({ manager, openApp }) => {
+  await createSite(manager);
   const page = await openApp(manager);
-  // Each skeleton shows while its query retries.
+  // The skeleton shows while the query retries.
   await page.route(/\/roll-calls/, route => route.abort());
   await openRollCall(page);
   await captureScreen(page, 'roll-call-past-loading');
@@ -156,10 +155,14 @@ test('loading and load failure', async ({ manager, clock, openApp }) => {
     'Can’t load past roll calls',
     'roll-call-past-load-failed',
   );
+});
 
-  await page.unrouteAll();
+test('a roll call that fails to load', async ({ manager, clock, openApp }) => {
+  const site = await createSite(manager);
+  await takeRollCall(manager, site.id, { now: clock.now() });
+  const page = await openApp(manager);
   await page.route('**/roll-calls/*', route => route.abort());
-  await getButton(page, 'Try again').click();
+  await openRollCall(page);
   await getButton(page, /0 safe/).click();
   await captureScreen(page, 'roll-call-detail-loading');
   await captureAtText(

@@ -93,7 +93,11 @@ test('Enter site code', async ({ openApp, backend, manager, worker }) => {
   await captureScreen(page, 'sites-link-page');
 });
 
-test('refused site codes', async ({ openApp, manager, worker }) => {
+test('a code lookup by a blocked worker', async ({
+  openApp,
+  manager,
+  worker,
+}) => {
   const site = await createSite(manager);
   await joinSite(worker, site);
   await blockMember(manager, site.id, worker.id);
@@ -101,13 +105,17 @@ test('refused site codes', async ({ openApp, manager, worker }) => {
 
   await enterSiteCode(page, site.code);
   await captureAtText(page, /removed your access/, 'sites-lookup-blocked');
+});
 
+test('a rate-limited code lookup', async ({ openApp, worker }) => {
   await Promise.allSettled(
     Array.from({ length: MAX_FAILED_LOOKUPS }, () =>
-      joinSite(worker, { ...site, code: 'ZZZZZZ' }),
+      joinSite(worker, { code: 'ZZZZZZ' }),
     ),
   );
-  await getTextField(page, 'Site code').fill('ZZZZZZ');
+  const page = await openApp(worker);
+
+  await enterSiteCode(page, 'ZZZZZZ');
   await captureAtText(page, /^Too many tries/, 'sites-lookup-rate-limited');
 });
 

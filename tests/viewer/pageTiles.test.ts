@@ -61,3 +61,14 @@ it.each([
 
   expect(detail.bitmap.close).toHaveBeenCalled();
 });
+
+it('needs the right margin first once the view is sharp', () => {
+  const { tiles } = createTiles();
+
+  expect(tiles.findMissingMargin(buildTile())).toEqual({
+    x: 100,
+    y: 0,
+    width: 1308,
+    height: 128,
+  });
+});

@@ -32,7 +32,7 @@ function createScheduler() {
   return { source, memory, viewport, scheduler, renderUntilIdle };
 }
 
-it('returns to the current page after rendering its neighbour', async () => {
+it('renders the current page again after the adjacent page', async () => {
   const { source, renderUntilIdle } = createScheduler();
 
   await renderUntilIdle();

@@ -117,3 +117,23 @@ export function snapToGrid(rect: Rect, cellSize: number): Rect {
   ]);
   return scaleRect(cells, cellSize);
 }
+
+/** Divides `rect` evenly, on whole pixels, into the fewest parts that each fit in `maxSize`. */
+export function splitRect(rect: Rect, maxSize: Size): Rect[] {
+  const columns = splitRange(rect.x, rect.width, maxSize.width);
+  const rows = splitRange(rect.y, rect.height, maxSize.height);
+  return rows.flatMap(([y, height]) =>
+    columns.map(([x, width]) => ({ x, y, width, height })),
+  );
+}
+
+function splitRange(start: number, length: number, maxLength: number) {
+  const partCount = Math.ceil(length / maxLength);
+  const getEdge = (index: number) =>
+    start + Math.round((length * index) / partCount);
+  return Array.from(
+    { length: partCount },
+    (_, index) =>
+      [getEdge(index), getEdge(index + 1) - getEdge(index)] as const,
+  );
+}

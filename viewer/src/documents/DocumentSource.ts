@@ -18,6 +18,10 @@ export interface TextRange {
 export interface DocumentSource {
   pageSizes: Size[];
   bookmarks: Bookmark[];
+  /** Keeps this page parsed while others are in use. It replaces the page retained before. */
+  retainPage(pageIndex: number): void;
+  /** The size in pixels of each image on the page. */
+  listImageSizes(pageIndex: number): Promise<Size[]>;
   /** The caller closes the bitmap. */
   renderRegion(request: RenderRequest): Promise<ImageBitmap>;
   readText(pageIndex: number): Promise<string>;

@@ -12,6 +12,14 @@ export function compareDocuments(
   return {
     ...newer,
     pageSizes: [...newer.pageSizes, ...removedPageSizes],
+    retainPage(pageIndex) {
+      older.retainPage(pageIndex);
+      newer.retainPage(pageIndex);
+    },
+    listImageSizes(pageIndex) {
+      const source = pageIndex < newer.pageSizes.length ? newer : older;
+      return source.listImageSizes(pageIndex);
+    },
     async renderRegion(request) {
       const [olderPixels, newerPixels] = await Promise.all([
         renderFittedPixels(older, request),

@@ -12,9 +12,12 @@ export async function openImage(uri: string): Promise<DocumentSource> {
     image.onerror = () => reject(new Error(`cannot decode ${uri}`));
     image.src = objectUrl;
   });
+  const size = { width: image.naturalWidth, height: image.naturalHeight };
   return {
-    pageSizes: [{ width: image.naturalWidth, height: image.naturalHeight }],
+    pageSizes: [size],
     bookmarks: [],
+    retainPage: () => undefined,
+    listImageSizes: async () => [size],
     renderRegion: request => renderImageRegion(image, request),
     readText: async () => '',
     locateText: async () => [],

@@ -18,6 +18,8 @@ export async function openPdf(uri: string): Promise<DocumentSource> {
   return {
     pageSizes,
     bookmarks,
+    retainPage: pageIndex => void pdf.retainPage(pageIndex),
+    listImageSizes: pageIndex => pdf.listImageSizes(pageIndex),
     renderRegion: request => pdf.renderRegion(request),
     readText: pageIndex => pdf.readText(pageIndex),
     locateText: (pageIndex, ranges) => pdf.locateText(pageIndex, ranges),

@@ -3,16 +3,10 @@ import {
   containsPoint,
   getCenter,
   intersectRects,
-  snapToGrid,
-  toRect,
   type Rect,
 } from '../geometry';
 import { findUncoveredRect } from './findUncoveredRect';
-
-/** How far beyond the view details reach, in device pixels: a drag across the width of a phone. */
-const MARGIN_PIXELS = 1200;
-/** The margin moves in steps, so that small pans do not each add thin tiles. */
-const MARGIN_STEP_PIXELS = 128;
+import { hasSameScale } from './requests';
 
 export interface Tile extends RenderRequest {
   bitmap: ImageBitmap;
@@ -38,35 +32,31 @@ export class PageTiles {
       : this.details;
   }
 
-  /** A part of `view` that no sharp tile covers. */
-  findMissingRegion(view: RenderRequest): Rect | null {
-    if (this.isPreviewSharp(view)) {
+  /** A part of `request` that no sharp tile covers. */
+  findMissingRegion(request: RenderRequest): Rect | null {
+    if (this.isPreviewSharp(request)) {
       return null;
     }
     const sharpRegions = this.details
-      .filter(detail => hasSameScale(detail, view))
+      .filter(detail => hasSameScale(detail, request))
       .map(detail => detail.region);
-    return findUncoveredRect(view.region, sharpRegions);
+    return findUncoveredRect(request.region, sharpRegions);
   }
 
-  /** A missing part of one side of the margin around `view`. */
-  findMissingMargin(view: RenderRequest): Rect | null {
-    const missingRegion = listMarginRegions(view)
-      .map(region => this.findMissingRegion({ ...view, region }))
-      .find(region => region !== null);
-    return missingRegion ?? null;
-  }
-
-  /** Also frees each earlier detail that has another scale or is no longer near `view`. */
-  addDetail(tile: Tile, view: RenderRequest): void {
-    const marginRegions = listMarginRegions(view);
-    const isNearView = ({ region }: Tile) =>
-      intersectRects(region, view.region) !== null ||
-      marginRegions.some(side => containsPoint(side, getCenter(region)));
-    this.retainDetails(
-      detail => hasSameScale(detail, tile) && isNearView(detail),
-    );
+  /** Also frees each earlier detail that has another scale. */
+  addDetail(tile: Tile): void {
+    this.retainDetails(detail => hasSameScale(detail, tile));
     this.details.push(tile);
+  }
+
+  /** Frees each detail that is outside `view` and mostly outside `marginRect`. */
+  freeDistantDetails(view: RenderRequest, marginRect: Rect): void {
+    this.retainDetails(
+      detail =>
+        !hasSameScale(detail, view) ||
+        intersectRects(detail.region, view.region) !== null ||
+        containsPoint(marginRect, getCenter(detail.region)),
+    );
   }
 
   freeDetails(): void {
@@ -85,28 +75,7 @@ export class PageTiles {
     this.details = this.details.filter(isRetained);
   }
 
-  private isPreviewSharp(view: RenderRequest): boolean {
-    return this.preview.scaledSize.width >= view.scaledSize.width;
+  private isPreviewSharp(request: RenderRequest): boolean {
+    return this.preview.scaledSize.width >= request.scaledSize.width;
   }
-}
-
-/** The four sides, in reading order. The corners would add half as much memory again. */
-function listMarginRegions({ region, scaledSize }: RenderRequest): Rect[] {
-  const { x, y, width, height } = region;
-  return [
-    { ...region, x: x + width, width: MARGIN_PIXELS },
-    { ...region, x: x - MARGIN_PIXELS, width: MARGIN_PIXELS },
-    { ...region, y: y + height, height: MARGIN_PIXELS },
-    { ...region, y: y - MARGIN_PIXELS, height: MARGIN_PIXELS },
-  ].flatMap(
-    side =>
-      intersectRects(
-        snapToGrid(side, MARGIN_STEP_PIXELS),
-        toRect(scaledSize),
-      ) ?? [],
-  );
-}
-
-function hasSameScale(first: RenderRequest, second: RenderRequest): boolean {
-  return first.scaledSize.width === second.scaledSize.width;
 }

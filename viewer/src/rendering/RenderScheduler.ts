@@ -3,15 +3,13 @@ import type {
   DocumentSource,
   RenderRequest,
 } from '../documents/DocumentSource';
-import { getArea } from '../geometry';
+import { getArea, type Point } from '../geometry';
 import type { PagePlacement } from '../viewport/placement';
 import type { Viewport } from '../viewport/Viewport';
+import { getMarginRect, getPanOffset } from './margin';
 import { PageTiles, type Tile } from './PageTiles';
-import {
-  buildCenterPixelRequest,
-  buildDetailRequest,
-  buildPreviewRequest,
-} from './requests';
+import { buildDetailRequest, buildPreviewRequest } from './requests';
+import { TileRenderer } from './TileRenderer';
 
 /** How many pages either side of the visible ones keep their previews. */
 const RETAINED_PAGE_DISTANCE = 2;
@@ -19,8 +17,8 @@ const RETAINED_PAGE_DISTANCE = 2;
 const MAX_PREFETCH_PAGE_AREA = 650_000;
 
 interface RenderJob {
-  request: RenderRequest;
-  storeTile(tile: Tile): void;
+  pageIndex: number;
+  run(): Promise<void>;
 }
 
 /**
@@ -28,9 +26,12 @@ interface RenderJob {
  * only when the one before it has finished, from the view as it is then.
  */
 export class RenderScheduler {
+  private readonly renderer: TileRenderer;
   private readonly tilesByPageIndex = new Map<number, PageTiles>();
   private readonly failedPageIndexes = new Set<number>();
-  private lastRenderedPageIndex: number | null = null;
+  private lastSettledView: RenderRequest | null = null;
+  /** The movement in progress, or else the last one. It is null unless that is a pan within a page. */
+  private panOffset: Point | null = null;
   private isSettled = false;
   private isRunning = false;
 
@@ -38,11 +39,18 @@ export class RenderScheduler {
     private readonly source: DocumentSource,
     private readonly viewport: Viewport,
     private readonly onChange: () => void,
-  ) {}
+  ) {
+    this.renderer = new TileRenderer(source);
+  }
 
-  /** Details would be stale on arrival while the view moves, so they wait for `isSettled`. */
   renderView({ isSettled }: { isSettled: boolean }): void {
+    const view = this.buildViewRequest(this.viewport.getCurrentPage());
     this.isSettled = isSettled;
+    if (isSettled) {
+      this.lastSettledView = view;
+    } else {
+      this.panOffset = getPanOffset(this.lastSettledView, view);
+    }
     if (!this.isRunning) {
       void this.runJobs();
     }
@@ -55,36 +63,27 @@ export class RenderScheduler {
   }
 
   isViewSharp(): boolean {
-    return this.viewport
-      .listVisiblePages()
-      .every(
-        page =>
-          !this.buildPreviewJob(page) && !this.buildDetailJob(page, 'view'),
-      );
+    const pages = this.viewport.listVisiblePages();
+    return !this.findRunnableJob(this.listViewJobs(pages));
   }
 
   private async runJobs(): Promise<void> {
     this.isRunning = true;
     for (let job = this.findNextJob(); job; job = this.findNextJob()) {
+      this.freeDistantTiles();
+      this.renderer.setCurrentPage(this.viewport.getCurrentPage().pageIndex);
       await this.runJob(job);
-      this.freeHiddenTiles();
     }
     this.isRunning = false;
   }
 
-  private async runJob({ request, storeTile }: RenderJob): Promise<void> {
-    this.lastRenderedPageIndex = request.pageIndex;
+  private async runJob({ pageIndex, run }: RenderJob): Promise<void> {
     try {
-      const bitmap = await this.source.renderRegion(request);
-      const wasViewSharp = this.isViewSharp();
-      storeTile({ ...request, bitmap });
-      if (!wasViewSharp) {
-        this.onChange();
-      }
+      await run();
     } catch (error) {
-      console.warn(`cannot render pageIndex ${request.pageIndex}`, error);
-      this.failedPageIndexes.add(request.pageIndex);
-      postEvent({ type: 'pageFailed', pageIndex: request.pageIndex });
+      console.warn(`cannot render pageIndex ${pageIndex}`, error);
+      this.failedPageIndexes.add(pageIndex);
+      postEvent({ type: 'pageFailed', pageIndex });
       this.onChange();
     }
   }
@@ -97,17 +96,25 @@ export class RenderScheduler {
       ...this.viewport.listVisiblePages(),
       ...this.listPrefetchPages(),
     ];
-    const jobs = this.isSettled
-      ? [
-          ...pages.flatMap(page => [
-            this.buildPreviewJob(page),
-            this.buildDetailJob(page, 'view'),
-          ]),
-          this.buildDetailJob(currentPage, 'margin'),
-          this.buildWarmUpJob(currentPage),
-        ]
-      : pages.map(page => this.buildPreviewJob(page));
-    return jobs.find(job => job !== null);
+    if (this.isSettled) {
+      return this.findRunnableJob([
+        ...this.listViewJobs(pages),
+        this.buildDetailJob(currentPage, 'margin'),
+        this.buildWarmUpJob(currentPage),
+      ]);
+    }
+    return this.findRunnableJob([
+      ...pages.map(page => this.buildPreviewJob(page)),
+      // During a zoom, a detail would have the wrong scale on arrival.
+      this.panOffset && this.buildDetailJob(currentPage, 'view'),
+      this.panOffset && this.buildDetailJob(currentPage, 'margin'),
+    ]);
+  }
+
+  private findRunnableJob(jobs: (RenderJob | null)[]): RenderJob | undefined {
+    return jobs
+      .filter(job => job !== null)
+      .find(job => !this.failedPageIndexes.has(job.pageIndex));
   }
 
   private listPrefetchPages(): PagePlacement[] {
@@ -121,19 +128,26 @@ export class RenderScheduler {
       .map(pageIndex => this.viewport.getPage(pageIndex));
   }
 
+  private listViewJobs(pages: PagePlacement[]): (RenderJob | null)[] {
+    return pages.flatMap(page => [
+      this.buildPreviewJob(page),
+      this.buildDetailJob(page, 'view'),
+    ]);
+  }
+
   private buildPreviewJob(page: PagePlacement): RenderJob | null {
     const { pageIndex } = page;
-    if (
-      this.tilesByPageIndex.has(pageIndex) ||
-      this.failedPageIndexes.has(pageIndex)
-    ) {
+    if (this.tilesByPageIndex.has(pageIndex)) {
       return null;
     }
-    return {
-      request: buildPreviewRequest(page, this.viewport.getPosition().zoom),
-      storeTile: tile =>
-        this.tilesByPageIndex.set(pageIndex, new PageTiles(tile)),
+    const run = async () => {
+      const { zoom } = this.viewport.getPosition();
+      const request = buildPreviewRequest(page, zoom);
+      const preview = await this.renderer.renderTile(request);
+      this.tilesByPageIndex.set(pageIndex, new PageTiles(preview));
+      this.onChange();
     };
+    return { pageIndex, run };
   }
 
   private buildDetailJob(
@@ -142,39 +156,31 @@ export class RenderScheduler {
   ): RenderJob | null {
     const tiles = this.tilesByPageIndex.get(page.pageIndex);
     const view = this.buildViewRequest(page);
-    if (!tiles || !view || this.failedPageIndexes.has(page.pageIndex)) {
+    if (!tiles || !view) {
       return null;
     }
-    const region =
-      area === 'view'
-        ? tiles.findMissingRegion(view)
-        : tiles.findMissingMargin(view);
-    return (
-      region && {
-        request: { ...view, region },
-        storeTile: tile => tiles.addDetail(tile, view),
+    const bounds =
+      area === 'view' ? view.region : getMarginRect(view, this.panOffset);
+    const region = tiles.findMissingRegion({ ...view, region: bounds });
+    if (!region) {
+      return null;
+    }
+    const run = async () => {
+      const details = await this.renderer.renderTiles({ ...view, region });
+      const wasViewSharp = this.isViewSharp();
+      details.forEach(detail => tiles.addDetail(detail));
+      if (!wasViewSharp) {
+        this.onChange();
       }
-    );
+    };
+    return { pageIndex: page.pageIndex, run };
   }
 
-  /**
-   * Rendering another page closes `page`. Rendering one pixel of it parses it again, and decodes it
-   * if it is a scan, so that the next zoom waits for neither.
-   */
-  private buildWarmUpJob({
-    pageIndex,
-    pageSize,
-  }: PagePlacement): RenderJob | null {
-    if (
-      this.lastRenderedPageIndex === pageIndex ||
-      this.failedPageIndexes.has(pageIndex)
-    ) {
-      return null;
-    }
-    return {
-      request: buildCenterPixelRequest(pageIndex, pageSize),
-      storeTile: tile => tile.bitmap.close(),
-    };
+  private buildWarmUpJob(page: PagePlacement): RenderJob | null {
+    const { pageIndex } = page;
+    return this.renderer.isPageWarm(pageIndex)
+      ? null
+      : { pageIndex, run: () => this.renderer.warmUpPage(page) };
   }
 
   private buildViewRequest(page: PagePlacement): RenderRequest | null {
@@ -182,20 +188,23 @@ export class RenderScheduler {
     return visibleRect && buildDetailRequest(page, visibleRect);
   }
 
-  private freeHiddenTiles(): void {
+  private freeDistantTiles(): void {
     const pagesInUse = [
       this.viewport.getCurrentPage(),
       ...this.viewport.listVisiblePages(),
     ];
     for (const [pageIndex, tiles] of this.tilesByPageIndex) {
+      const view = this.buildViewRequest(this.viewport.getPage(pageIndex));
       const distance = Math.min(
         ...pagesInUse.map(page => Math.abs(page.pageIndex - pageIndex)),
       );
-      if (distance > RETAINED_PAGE_DISTANCE) {
+      if (view) {
+        tiles.freeDistantDetails(view, getMarginRect(view, this.panOffset));
+      } else if (distance <= RETAINED_PAGE_DISTANCE) {
+        tiles.freeDetails();
+      } else {
         tiles.freeBitmaps();
         this.tilesByPageIndex.delete(pageIndex);
-      } else if (distance > 0) {
-        tiles.freeDetails();
       }
     }
   }

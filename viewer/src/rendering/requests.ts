@@ -70,3 +70,10 @@ export function buildCenterPixelRequest(
   const y = Math.floor(scaledSize.height / 2);
   return { pageIndex, scaledSize, region: { x, y, width: 1, height: 1 } };
 }
+
+export function hasSameScale(
+  first: RenderRequest,
+  second: RenderRequest,
+): boolean {
+  return first.scaledSize.width === second.scaledSize.width;
+}

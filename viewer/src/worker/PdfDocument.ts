@@ -3,6 +3,7 @@ import type { Bookmark } from '../../../src/services/viewer/messages';
 import type { RenderRequest, TextRange } from '../documents/DocumentSource';
 import type { Rect, Size } from '../geometry';
 import { readBookmarks } from './bookmarks';
+import { listImageSizes } from './listImageSizes';
 import { locatePageText, readPageText } from './pageText';
 import { allocateBuffer, withBuffer, type Pdfium } from './pdfium';
 import { renderPageRegion } from './renderPageRegion';
@@ -14,8 +15,9 @@ const FALLBACK_PAGE_SIZE = { width: 595, height: 842 };
 /** One PDF, open for the lifetime of its worker. */
 export class PdfDocument {
   private readonly handle: number;
-  /** A parsed drawing can take over 100 MB, so only one page is open at a time. */
-  private openPage: { pageIndex: number; handle: number } | null = null;
+  /** A parsed drawing can take over 100 MB, so these are the retained page and at most one other. */
+  private readonly openPagesByIndex = new Map<number, number>();
+  private retainedPageIndex: number | null = null;
   private readonly textsByPageIndex = new Map<number, string>();
 
   constructor(
@@ -50,9 +52,19 @@ export class PdfDocument {
     return readBookmarks(this.api, this.handle);
   }
 
+  retainPage(pageIndex: number): void {
+    this.retainedPageIndex = pageIndex;
+  }
+
+  listImageSizes(pageIndex: number): Size[] {
+    return listImageSizes(this.api, this.loadPage(pageIndex));
+  }
+
   async renderRegion(request: RenderRequest): Promise<ImageBitmap> {
     const page = this.loadPage(request.pageIndex);
-    const bitmap = await renderPageRegion(this.api, page, request);
+    const bitmap = await renderPageRegion(this.api, page, request, {
+      cachesAllImages: request.pageIndex === this.retainedPageIndex,
+    });
     return transfer(bitmap, [bitmap]);
   }
 
@@ -69,18 +81,25 @@ export class PdfDocument {
   }
 
   private loadPage(pageIndex: number): number {
-    if (this.openPage?.pageIndex === pageIndex) {
-      return this.openPage.handle;
+    const openPage = this.openPagesByIndex.get(pageIndex);
+    if (openPage) {
+      return openPage;
     }
-    if (this.openPage) {
-      this.api.FPDF_ClosePage(this.openPage.handle);
-      this.openPage = null;
-    }
+    this.closeUnretainedPages();
     const handle = this.api.FPDF_LoadPage(this.handle, pageIndex);
     if (!handle) {
       throw new Error(`FPDF_LoadPage failed for pageIndex ${pageIndex}`);
     }
-    this.openPage = { pageIndex, handle };
+    this.openPagesByIndex.set(pageIndex, handle);
     return handle;
+  }
+
+  private closeUnretainedPages(): void {
+    for (const [pageIndex, page] of this.openPagesByIndex) {
+      if (pageIndex !== this.retainedPageIndex) {
+        this.api.FPDF_ClosePage(page);
+        this.openPagesByIndex.delete(pageIndex);
+      }
+    }
   }
 }

@@ -2,19 +2,23 @@ import type { RenderRequest } from '../documents/DocumentSource';
 import { withBuffer, type Pdfium } from './pdfium';
 
 const BYTES_PER_PIXEL = 4;
-const OPAQUE_WHITE = 0xffffffff;
+/** Each byte of an opaque white pixel. */
+const WHITE_BYTE = 0xff;
 /** Drawing is quicker without an alpha channel. The fourth byte keeps the fill's value. */
 const FPDF_BITMAP_BGRX = 3;
 /** Draws annotations, which is how consultants mark up a drawing. */
 const FPDF_ANNOT = 0x01;
 /** Writes RGBA, as a canvas expects. */
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
+/** Keeps only the last 15 decoded images. */
+const FPDF_RENDER_LIMITEDIMAGECACHE = 0x200;
 
 /** Renders `region` only: PDFium skips whatever lies outside it. */
 export function renderPageRegion(
   api: Pdfium,
   page: number,
   { scaledSize, region }: RenderRequest,
+  { cachesAllImages }: { cachesAllImages: boolean },
 ): Promise<ImageBitmap> {
   const { x, y, width, height } = region;
   const stride = width * BYTES_PER_PIXEL;
@@ -27,7 +31,7 @@ export function renderPageRegion(
       pointer,
       stride,
     );
-    api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+    api.pdfium.HEAPU8.fill(WHITE_BYTE, pointer, pointer + byteCount);
     api.FPDF_RenderPageBitmap(
       bitmap,
       page,
@@ -36,7 +40,9 @@ export function renderPageRegion(
       scaledSize.width,
       scaledSize.height,
       0,
-      FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
+      FPDF_ANNOT |
+        FPDF_REVERSE_BYTE_ORDER |
+        (cachesAllImages ? 0 : FPDF_RENDER_LIMITEDIMAGECACHE),
     );
     api.FPDFBitmap_Destroy(bitmap);
     const heap = api.pdfium.HEAPU8.buffer as ArrayBuffer;

@@ -1,6 +1,6 @@
 /** The built viewer page by itself, loaded from `file://` with the network off, as on a phone. */
 
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 import { expect, test } from '@playwright/test';
 import { getFileAccessLaunchOptions } from '../../dev/chromium';
@@ -32,6 +32,30 @@ function writeSquarePage(drawMore = _pdf => undefined) {
   return writePdf({ size: [390, 390], margin: 0 }, pdf => {
     pdf.rect(190, 190, 10, 10).fill('black');
     drawMore(pdf);
+  });
+}
+
+/** The image alternates black and white columns of one pixel. It is inside a form object. */
+async function writeJpeg2000Page() {
+  const content = await readFile('e2e/fixtures/stripes.jp2');
+  return writePdf({ size: [390, 390], margin: 0 }, pdf => {
+    const image = pdf.ref({
+      Subtype: 'Image',
+      Width: 2080,
+      Height: 2080,
+      ColorSpace: 'DeviceGray',
+      BitsPerComponent: 8,
+      Filter: 'JPXDecode',
+    });
+    image.end(content);
+    const form = pdf.ref({
+      Subtype: 'Form',
+      BBox: [0, 0, 390, 390],
+      Resources: { XObject: { Stripes: image } },
+    });
+    form.end('390 0 0 390 0 0 cm /Stripes Do');
+    pdf.page.xobjects.Scan = form;
+    pdf.addContent('/Scan Do');
   });
 }
 
@@ -157,6 +181,28 @@ test.describe('the viewer page from file:// with the network off @documents', ()
 
     // An enlarged preview would have grey edges, and so fewer black pixels.
     await expect.poll(() => countPixels(page, BLACK)).toBe(160 * 160);
+  });
+
+  test('has no seams between tiles', async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 2000 });
+    await openFile(
+      page,
+      await writeSquarePage(pdf => pdf.rect(0, 0, 390, 390).fill('red')),
+    );
+
+    await pinchTo16x(page);
+    await waitUntilSharp(page);
+
+    expect(await countPixels(page, RED)).toBe(390 * 2000);
+  });
+
+  test('draws a JPEG 2000 scan at its full resolution', async ({ page }) => {
+    await openFile(page, await writeJpeg2000Page());
+
+    await pinchTo16x(page);
+
+    // At any lower resolution, the columns would merge into grey.
+    await expect.poll(() => countPixels(page, BLACK)).toBe((390 * 844) / 2);
   });
 
   test('zooms in on a double tap', async ({ page }) => {

@@ -12,12 +12,12 @@ beforeAll(() => {
 });
 
 /** Shows the first of two sheets, with the second below it. */
-function createScheduler({ imageSizes = [] } = {}) {
+function createScheduler({ images = [] } = {}) {
   const memory = { bitmapBytes: 0 };
   const source = {
     pageSizes: [A1_SHEET, A1_SHEET],
     retainPage: jest.fn(),
-    listImageSizes: async () => imageSizes,
+    listImages: async () => images,
     renderRegion: jest.fn(async ({ region }) => {
       const byteCount = region.width * region.height * 4;
       memory.bitmapBytes += byteCount;
@@ -105,7 +105,7 @@ it('renders no detail during a zoom that has not settled', async () => {
 
 it('renders no detail larger than the images on the page', async () => {
   const { source, viewport, renderUntilIdle } = await createZoomedScheduler({
-    imageSizes: Array(20).fill({ width: 500, height: 500 }),
+    images: Array(20).fill({ width: 500, height: 500 }),
   });
   source.renderRegion.mockClear();
 
@@ -118,6 +118,24 @@ it('renders no detail larger than the images on the page', async () => {
   ]);
   expect(Math.max(...edgeLengths)).toBeGreaterThan(250);
   expect(Math.max(...edgeLengths)).toBeLessThanOrEqual(500);
+});
+
+it.each([
+  ['at full resolution', { width: 6300, height: 4500 }, 6300],
+  [
+    'at half resolution if it is too large',
+    { width: 9361, height: 6622 },
+    4680,
+  ],
+])('decodes a JPEG 2000 scan once, %s', async (_description, size, width) => {
+  const { source } = await createZoomedScheduler({
+    images: [{ ...size, isJpeg2000: true }],
+  });
+
+  const rowSizes = source.renderRegion.mock.calls
+    .map(([request]) => request.scaledSize)
+    .filter(({ height }) => height === 1);
+  expect(rowSizes).toEqual([{ width, height: 1 }]);
 });
 
 it('bounds its memory over many small diagonal pans', async () => {

@@ -38,6 +38,14 @@ export function getArea({ width, height }: Size): number {
   return width * height;
 }
 
+export function findLargestSize<Item extends Size>(
+  sizes: Item[],
+): Item | undefined {
+  return [...sizes].sort(
+    (first, second) => getArea(second) - getArea(first),
+  )[0];
+}
+
 export function scaleSize({ width, height }: Size, factor: number): Size {
   return { width: width * factor, height: height * factor };
 }

@@ -8,6 +8,11 @@ export interface RenderRequest {
   region: Rect;
 }
 
+/** An image on a page, with its size in its own pixels. */
+export interface PageImage extends Size {
+  isJpeg2000: boolean;
+}
+
 /** A part of a page's text, in UTF-16 code units. */
 export interface TextRange {
   start: number;
@@ -20,8 +25,7 @@ export interface DocumentSource {
   bookmarks: Bookmark[];
   /** Keeps this page parsed while others are in use. It replaces the page retained before. */
   retainPage(pageIndex: number): void;
-  /** The size in pixels of each image on the page. */
-  listImageSizes(pageIndex: number): Promise<Size[]>;
+  listImages(pageIndex: number): Promise<PageImage[]>;
   /** The caller closes the bitmap. */
   renderRegion(request: RenderRequest): Promise<ImageBitmap>;
   readText(pageIndex: number): Promise<string>;

@@ -16,9 +16,13 @@ export function compareDocuments(
       older.retainPage(pageIndex);
       newer.retainPage(pageIndex);
     },
-    listImageSizes(pageIndex) {
-      const source = pageIndex < newer.pageSizes.length ? newer : older;
-      return source.listImageSizes(pageIndex);
+    async listImages(pageIndex) {
+      const imageLists = await Promise.all(
+        [older, newer]
+          .filter(source => pageIndex < source.pageSizes.length)
+          .map(source => source.listImages(pageIndex)),
+      );
+      return imageLists.flat();
     },
     async renderRegion(request) {
       const [olderPixels, newerPixels] = await Promise.all([

@@ -17,7 +17,7 @@ export async function openImage(uri: string): Promise<DocumentSource> {
     pageSizes: [size],
     bookmarks: [],
     retainPage: () => undefined,
-    listImageSizes: async () => [size],
+    listImages: async () => [{ ...size, isJpeg2000: false }],
     renderRegion: request => renderImageRegion(image, request),
     readText: async () => '',
     locateText: async () => [],

@@ -19,7 +19,7 @@ export async function openPdf(uri: string): Promise<DocumentSource> {
     pageSizes,
     bookmarks,
     retainPage: pageIndex => void pdf.retainPage(pageIndex),
-    listImageSizes: pageIndex => pdf.listImageSizes(pageIndex),
+    listImages: pageIndex => pdf.listImages(pageIndex),
     renderRegion: request => pdf.renderRegion(request),
     readText: pageIndex => pdf.readText(pageIndex),
     locateText: (pageIndex, ranges) => pdf.locateText(pageIndex, ranges),

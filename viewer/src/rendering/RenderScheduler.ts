@@ -71,7 +71,7 @@ export class RenderScheduler {
     this.isRunning = true;
     for (let job = this.findNextJob(); job; job = this.findNextJob()) {
       this.freeDistantTiles();
-      this.renderer.setCurrentPage(this.viewport.getCurrentPage().pageIndex);
+      this.renderer.retainPage(this.viewport.getCurrentPage().pageIndex);
       await this.runJob(job);
     }
     this.isRunning = false;
@@ -166,7 +166,7 @@ export class RenderScheduler {
       return null;
     }
     const run = async () => {
-      const details = await this.renderer.renderTiles({ ...view, region });
+      const details = await this.renderer.renderDetails({ ...view, region });
       const wasViewSharp = this.isViewSharp();
       details.forEach(detail => tiles.addDetail(detail));
       if (!wasViewSharp) {

@@ -1,25 +1,29 @@
 import type {
   DocumentSource,
+  PageImage,
   RenderRequest,
 } from '../documents/DocumentSource';
-import { splitRect, type Size } from '../geometry';
+import { splitRect } from '../geometry';
 import type { PagePlacement } from '../viewport/placement';
 import { chooseTileSize } from './chooseTileSize';
 import type { Tile } from './PageTiles';
-import { buildCenterPixelRequest } from './requests';
+import { buildCenterPixelRequest, buildJpeg2000Request } from './requests';
 
-/** Turns requests into tiles of the size that suits each page. */
+/** Turns requests into tiles, in the way that suits the images on each page. */
 export class TileRenderer {
-  private readonly tileSizesByPageIndex = new Map<number, Size>();
-  private currentPageIndex: number | null = null;
+  private readonly imagesByPageIndex = new Map<number, PageImage[]>();
+  /** The source keeps this page open. Any other can lose its decoded images at any time. */
+  private retainedPageIndex: number | null = null;
   private warmPageIndex: number | null = null;
+  private decodedPageIndex: number | null = null;
 
   constructor(private readonly source: DocumentSource) {}
 
-  setCurrentPage(pageIndex: number): void {
-    if (pageIndex !== this.currentPageIndex) {
-      this.currentPageIndex = pageIndex;
+  retainPage(pageIndex: number): void {
+    if (pageIndex !== this.retainedPageIndex) {
+      this.retainedPageIndex = pageIndex;
       this.warmPageIndex = null;
+      this.decodedPageIndex = null;
       this.source.retainPage(pageIndex);
     }
   }
@@ -28,10 +32,11 @@ export class TileRenderer {
     return { ...request, bitmap: await this.source.renderRegion(request) };
   }
 
-  async renderTiles(request: RenderRequest): Promise<Tile[]> {
-    const tileSize = await this.getTileSize(request.pageIndex);
+  async renderDetails(request: RenderRequest): Promise<Tile[]> {
+    const images = await this.listImages(request.pageIndex);
+    await this.decodeJpeg2000(request.pageIndex, images);
     return Promise.all(
-      splitRect(request.region, tileSize).map(region =>
+      splitRect(request.region, chooseTileSize(images)).map(region =>
         this.renderTile({ ...request, region }),
       ),
     );
@@ -41,23 +46,34 @@ export class TileRenderer {
     return this.warmPageIndex === pageIndex;
   }
 
-  /**
-   * Rendering one pixel parses the page, chooses its tile size and decodes it if it is a scan, so
-   * that the next zoom waits for none of these.
-   */
+  /** Parses the page, and decodes it if it is a scan, so that the next zoom waits for neither. */
   async warmUpPage({ pageIndex, pageSize }: PagePlacement): Promise<void> {
+    await this.listImages(pageIndex);
+    await this.renderAndDiscard(buildCenterPixelRequest(pageIndex, pageSize));
     this.warmPageIndex = pageIndex;
-    const request = buildCenterPixelRequest(pageIndex, pageSize);
-    for (const tile of await this.renderTiles(request)) {
-      tile.bitmap.close();
+  }
+
+  private async listImages(pageIndex: number): Promise<PageImage[]> {
+    const images =
+      this.imagesByPageIndex.get(pageIndex) ??
+      (await this.source.listImages(pageIndex));
+    this.imagesByPageIndex.set(pageIndex, images);
+    return images;
+  }
+
+  private async decodeJpeg2000(pageIndex: number, images: PageImage[]) {
+    const request = buildJpeg2000Request(pageIndex, images);
+    if (!request || this.decodedPageIndex === pageIndex) {
+      return;
+    }
+    await this.renderAndDiscard(request);
+    if (pageIndex === this.retainedPageIndex) {
+      this.decodedPageIndex = pageIndex;
     }
   }
 
-  private async getTileSize(pageIndex: number): Promise<Size> {
-    const tileSize =
-      this.tileSizesByPageIndex.get(pageIndex) ??
-      chooseTileSize(await this.source.listImageSizes(pageIndex));
-    this.tileSizesByPageIndex.set(pageIndex, tileSize);
-    return tileSize;
+  private async renderAndDiscard(request: RenderRequest): Promise<void> {
+    const bitmap = await this.source.renderRegion(request);
+    bitmap.close();
   }
 }

@@ -1,4 +1,4 @@
-import { getArea, type Size } from '../geometry';
+import { findLargestSize, getArea, type Size } from '../geometry';
 
 /** A third of a phone's screen. PDFium's buffers grow with the tile, and its heap never shrinks. */
 const DEFAULT_TILE_SIZE = { width: 1280, height: 900 };
@@ -12,14 +12,14 @@ const MIN_TILE_EDGE_PIXELS = 400;
  *
  * PDFium reuses a decoded image only for a tile that is no larger than that image, and CAD programs
  * print a shaded view as a grid of images. Tiles must not be much smaller either: PDFium decodes a
- * very large scan again for each tile, and reduces a JPEG 2000 image to the size of the tile.
+ * very large scan again for each tile.
  */
 export function chooseTileSize(imageSizes: Size[]): Size {
-  const candidates = imageSizes
-    .filter(size => Math.min(size.width, size.height) >= MIN_TILE_EDGE_PIXELS)
-    .sort((first, second) => getArea(second) - getArea(first));
+  const candidates = imageSizes.filter(
+    size => Math.min(size.width, size.height) >= MIN_TILE_EDGE_PIXELS,
+  );
   const pixelCount = candidates.reduce((sum, size) => sum + getArea(size), 0);
-  const [largestSize] = candidates;
+  const largestSize = findLargestSize(candidates);
   return largestSize && pixelCount >= MIN_TOTAL_IMAGE_PIXELS
     ? largestSize
     : DEFAULT_TILE_SIZE;

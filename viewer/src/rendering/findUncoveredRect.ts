@@ -1,4 +1,9 @@
-import { getArea, getCorners, intersectRects, type Rect } from '../geometry';
+import {
+  findLargestSize,
+  getCorners,
+  intersectRects,
+  type Rect,
+} from '../geometry';
 
 const AXES = [
   { start: 'y', length: 'height' },
@@ -11,9 +16,7 @@ export function findUncoveredRect(bounds: Rect, covers: Rect[]): Rect | null {
   for (const cover of covers) {
     parts = parts.flatMap(part => subtractRect(part, cover));
   }
-  const [largestPart] = parts.sort(
-    (first, second) => getArea(second) - getArea(first),
-  );
+  const largestPart = findLargestSize(parts);
   return largestPart ? enlargeRect(largestPart, bounds, covers) : null;
 }
 

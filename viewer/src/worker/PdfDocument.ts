@@ -1,9 +1,13 @@
 import { transfer } from 'comlink';
 import type { Bookmark } from '../../../src/services/viewer/messages';
-import type { RenderRequest, TextRange } from '../documents/DocumentSource';
+import type {
+  PageImage,
+  RenderRequest,
+  TextRange,
+} from '../documents/DocumentSource';
 import type { Rect, Size } from '../geometry';
 import { readBookmarks } from './bookmarks';
-import { listImageSizes } from './listImageSizes';
+import { listPageImages } from './pageImages';
 import { locatePageText, readPageText } from './pageText';
 import { allocateBuffer, withBuffer, type Pdfium } from './pdfium';
 import { renderPageRegion } from './renderPageRegion';
@@ -56,8 +60,8 @@ export class PdfDocument {
     this.retainedPageIndex = pageIndex;
   }
 
-  listImageSizes(pageIndex: number): Size[] {
-    return listImageSizes(this.api, this.loadPage(pageIndex));
+  listImages(pageIndex: number): PageImage[] {
+    return listPageImages(this.api, this.loadPage(pageIndex));
   }
 
   async renderRegion(request: RenderRequest): Promise<ImageBitmap> {

@@ -1,9 +1,8 @@
 import type { TextRange } from '../documents/DocumentSource';
 import { getBoundingRect, type Point, type Rect } from '../geometry';
-import { withBuffer, type Pdfium } from './pdfium';
+import { INT_BYTES, withBuffer, type Pdfium } from './pdfium';
 
 const UTF16_UNIT_BYTES = 2;
-const INT_BYTES = 4;
 const DOUBLE_BYTES = 8;
 /** FPDF_PageToDevice returns integers, so it is given a device with this many units per point. */
 const DEVICE_UNITS_PER_POINT = 100;

@@ -3,6 +3,8 @@ import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 /** PDFium's C API. Handles and pointers are offsets into the WebAssembly heap, and 0 is null. */
 export type Pdfium = WrappedPdfiumModule;
 
+export const INT_BYTES = 4;
+
 export async function loadPdfium(wasmBinary: ArrayBuffer): Promise<Pdfium> {
   const api = await init({ wasmBinary });
   api.PDFiumExt_Init();

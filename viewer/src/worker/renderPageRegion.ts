@@ -10,7 +10,7 @@ const FPDF_BITMAP_BGRX = 3;
 const FPDF_ANNOT = 0x01;
 /** Writes RGBA, as a canvas expects. */
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
-/** Keeps only the last 15 decoded images. */
+/** Keeps at most 100 MB of the page's decoded images. */
 const FPDF_RENDER_LIMITEDIMAGECACHE = 0x200;
 
 /** Renders `region` only: PDFium skips whatever lies outside it. */

@@ -1,18 +1,19 @@
+import type { PageImage } from '../documents/DocumentSource';
 import type { Size } from '../geometry';
-import { withBuffer, type Pdfium } from './pdfium';
+import { INT_BYTES, withBuffer, type Pdfium } from './pdfium';
 
 const FPDF_PAGEOBJ_IMAGE = 3;
 const FPDF_PAGEOBJ_FORM = 5;
-const INT_BYTES = 4;
 
-/** The size in pixels of each image on `page`, including those inside form objects. */
-export function listImageSizes(api: Pdfium, page: number): Size[] {
-  const sizes: Size[] = [];
+/** Includes the images inside form objects. */
+export function listPageImages(api: Pdfium, page: number): PageImage[] {
+  const images: PageImage[] = [];
 
   function visitObject(object: number) {
     const type = api.FPDFPageObj_GetType(object);
     if (type === FPDF_PAGEOBJ_IMAGE) {
-      sizes.push(readImageSize(api, object));
+      const isJpeg2000 = readLastFilter(api, object) === 'JPXDecode';
+      images.push({ ...readImageSize(api, object), isJpeg2000 });
     } else if (type === FPDF_PAGEOBJ_FORM) {
       const childCount = api.FPDFFormObj_CountObjects(object);
       for (let index = 0; index < childCount; index++) {
@@ -25,7 +26,7 @@ export function listImageSizes(api: Pdfium, page: number): Size[] {
   for (let index = 0; index < objectCount; index++) {
     visitObject(api.FPDFPage_GetObject(page, index));
   }
-  return sizes;
+  return images;
 }
 
 function readImageSize(api: Pdfium, image: number): Size {
@@ -36,5 +37,18 @@ function readImageSize(api: Pdfium, image: number): Size {
       width: api.pdfium.getValue(widthPointer, 'i32'),
       height: api.pdfium.getValue(heightPointer, 'i32'),
     };
+  });
+}
+
+/** The last filter of an image's stream is its codec. An uncompressed image has none. */
+function readLastFilter(api: Pdfium, image: number): string | null {
+  const index = api.FPDFImageObj_GetImageFilterCount(image) - 1;
+  if (index < 0) {
+    return null;
+  }
+  const byteCount = api.FPDFImageObj_GetImageFilter(image, index, 0, 0);
+  return withBuffer(api, byteCount, pointer => {
+    api.FPDFImageObj_GetImageFilter(image, index, pointer, byteCount);
+    return api.pdfium.UTF8ToString(pointer);
   });
 }

@@ -58,6 +58,7 @@ export class PdfDocument {
 
   retainPage(pageIndex: number): void {
     this.retainedPageIndex = pageIndex;
+    this.closeUnretainedPages();
   }
 
   listImages(pageIndex: number): PageImage[] {

@@ -117,6 +117,17 @@ it('shows why a PDF of too many visits was refused', async () => {
   );
 });
 
+it('waits 90 s for the server to write a large PDF', async () => {
+  const { device } = await openHistory();
+  device.transfers.download = jest.fn(() => new Promise(() => undefined));
+  await pressControl('Export register');
+  await pressControl('Share PDF');
+
+  await advanceTime(90_000);
+
+  expect(device.transfers.download.mock.lastCall[0].signal.aborted).toBe(false);
+});
+
 it('requests the next page with the cursor of the last', async () => {
   const { api } = await openHistory();
   api.respondTo('get', '/history', ({ query }) =>

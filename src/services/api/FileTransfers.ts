@@ -8,6 +8,8 @@ import { buildUrl, type UrlParameters } from './urls';
 export interface TransferOptions {
   signal?: AbortSignal;
   onProgress?(fraction: number): void;
+  /** Replaces the timeout until the first progress, for a file that the server must first write. */
+  startTimeoutMs?: number;
 }
 
 export interface MediaUpload {
@@ -86,15 +88,17 @@ export class FileTransfers {
 }
 
 async function runWithStallTimeout(
-  { signal, onProgress }: TransferOptions,
-  transfer: (controls: Required<TransferOptions>) => Promise<TransferResponse>,
+  { signal, onProgress, startTimeoutMs = REQUEST_TIMEOUT_MS }: TransferOptions,
+  transfer: (
+    controls: Pick<TransferRequest, 'signal' | 'onProgress'>,
+  ) => Promise<TransferResponse>,
 ): Promise<TransferResponse> {
   if (signal?.aborted) {
     throw new NetworkError('transfer was aborted before it started');
   }
   const controller = new AbortController();
   const abortTransfer = () => controller.abort();
-  let timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
+  let timer = setTimeout(abortTransfer, startTimeoutMs);
   signal?.addEventListener('abort', abortTransfer);
   try {
     return await transfer({

@@ -11,6 +11,7 @@ interface SharedDownload<Path extends PathWith<'get'>> {
   fileName: string;
   /** Defaults to `application/pdf`. */
   mimeType?: string;
+  startTimeoutMs?: number;
 }
 
 /** A mutation that downloads the file at `apiPath` and opens the share sheet with it. */
@@ -21,10 +22,13 @@ export function useShareDownload<Path extends PathWith<'get'>>(apiPath: Path) {
       parameters,
       fileName,
       mimeType = 'application/pdf',
+      startTimeoutMs,
     }: SharedDownload<Path>) {
       // This directory is emptied at each launch and log-out.
       const path = `${directories.temporary}/${createRecordId()}`;
-      await transfers.downloadFile(apiPath, parameters, path);
+      await transfers.downloadFile(apiPath, parameters, path, {
+        startTimeoutMs,
+      });
       await device.sharing.shareFile({
         path,
         fileName: sanitizeFileName(fileName),

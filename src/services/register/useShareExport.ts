@@ -19,6 +19,9 @@ export type ExportSubject =
 /** A file name holds 255 bytes, which a whole name in a multi-byte script can exceed. */
 const MAX_FILE_SCOPE_LENGTH = 48;
 
+/** A little over the 90 s in which the server writes a PDF or reports that it cannot. */
+const EXPORT_START_TIMEOUT_MS = 100_000;
+
 const mimeTypes: Record<ExportFormat, string> = {
   pdf: 'application/pdf',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -48,6 +51,7 @@ export function useShareExport(subject: ExportSubject) {
         parameters: { query: { ...query, format } },
         fileName: `${fileStem}.${format}`,
         mimeType: mimeTypes[format],
+        startTimeoutMs: EXPORT_START_TIMEOUT_MS,
       },
       { onSuccess },
     );

@@ -40,6 +40,15 @@ it('draws the preview and the old detail until a new zoom is sharp', () => {
   expect(tiles.listTiles(buildTile({ zoom: 16 }))).toEqual([preview, detail]);
 });
 
+it('draws only the details once they cover the view', () => {
+  const { tiles, detail } = createTiles();
+  const strip = buildTile({ x: 100, width: 30 });
+
+  tiles.addDetail(strip);
+
+  expect(tiles.listTiles(buildTile({ x: 30 }))).toEqual([detail, strip]);
+});
+
 it('frees a detail of another zoom when its replacement arrives', () => {
   const { tiles, detail } = createTiles();
 
@@ -59,7 +68,7 @@ it('frees a detail that is beyond the margin', () => {
 
 it.each([
   ['is partly in view', { x: 90 }],
-  ['stands in for another zoom', { x: 1500, zoom: 16 }],
+  ['is the placeholder for another zoom', { x: 1500, zoom: 16 }],
 ])('keeps a detail that %s', (_description, overrides) => {
   const { tiles, detail } = createTiles();
   const view = buildTile(overrides);

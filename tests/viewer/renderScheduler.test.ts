@@ -51,6 +51,30 @@ it('retains the current page while it renders the adjacent page', async () => {
   expect(source.retainPage.mock.calls).toEqual([[0]]);
 });
 
+it('renders each visible page once on opening', async () => {
+  const { source, renderUntilIdle } = createScheduler();
+
+  await renderUntilIdle();
+
+  expect(source.renderRegion.mock.calls).toMatchObject([
+    [{ pageIndex: 0 }],
+    [{ pageIndex: 1 }],
+  ]);
+});
+
+it('warms up a previewed page when it becomes current', async () => {
+  const { source, viewport, renderUntilIdle } = createScheduler();
+  await renderUntilIdle();
+  source.renderRegion.mockClear();
+
+  viewport.goToPage(1);
+  await renderUntilIdle();
+
+  expect(source.renderRegion.mock.calls).toMatchObject([
+    [{ pageIndex: 1, region: { width: 1, height: 1 } }],
+  ]);
+});
+
 it('is not sharp straight after a zoom', async () => {
   const { viewport, scheduler, renderUntilIdle } = createScheduler();
   await renderUntilIdle();

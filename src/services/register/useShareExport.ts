@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n';
-import { formatDateRange } from '../../utils/time';
+import { formatDateRange, SECOND_MS } from '../../utils/time';
 import type { RequestOptions } from '../api/types';
 import { useShareDownload } from '../media/useShareDownload';
 import { useProfileQuery } from '../profile/profileHooks';
@@ -20,7 +20,7 @@ export type ExportSubject =
 const MAX_FILE_SCOPE_LENGTH = 48;
 
 /** A little over the 90 s in which the server writes a PDF or reports that it cannot. */
-const EXPORT_START_TIMEOUT_MS = 100_000;
+const EXPORT_START_TIMEOUT_MS = 100 * SECOND_MS;
 
 const mimeTypes: Record<ExportFormat, string> = {
   pdf: 'application/pdf',

@@ -12,7 +12,7 @@ import { buildDetailRequest, buildPreviewRequest } from './requests';
 import { TileRenderer } from './TileRenderer';
 
 /** How many pages either side of the visible ones keep their previews. */
-const RETAINED_PAGE_DISTANCE = 2;
+const MAX_CACHED_PAGE_DISTANCE = 2;
 /** A little over US Legal, in square points. A larger page is a drawing, too slow to prefetch. */
 const MAX_PREFETCH_PAGE_AREA = 650_000;
 
@@ -200,7 +200,7 @@ export class RenderScheduler {
       );
       if (view) {
         tiles.freeDistantDetails(view, getMarginRect(view, this.panOffset));
-      } else if (distance <= RETAINED_PAGE_DISTANCE) {
+      } else if (distance <= MAX_CACHED_PAGE_DISTANCE) {
         tiles.freeDetails();
       } else {
         tiles.freeBitmaps();

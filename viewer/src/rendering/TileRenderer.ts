@@ -14,21 +14,23 @@ export class TileRenderer {
   private readonly imagesByPageIndex = new Map<number, PageImage[]>();
   /** The source keeps this page open. Any other can lose its decoded images at any time. */
   private retainedPageIndex: number | null = null;
-  private warmPageIndex: number | null = null;
-  private decodedPageIndex: number | null = null;
+  private isRetainedPageRendered = false;
+  private isRetainedJpeg2000Decoded = false;
 
   constructor(private readonly source: DocumentSource) {}
 
   retainPage(pageIndex: number): void {
     if (pageIndex !== this.retainedPageIndex) {
       this.retainedPageIndex = pageIndex;
-      this.warmPageIndex = null;
-      this.decodedPageIndex = null;
+      this.isRetainedPageRendered = false;
+      this.isRetainedJpeg2000Decoded = false;
       this.source.retainPage(pageIndex);
     }
   }
 
   async renderTile(request: RenderRequest): Promise<Tile> {
+    this.isRetainedPageRendered ||=
+      request.pageIndex === this.retainedPageIndex;
     return { ...request, bitmap: await this.source.renderRegion(request) };
   }
 
@@ -43,14 +45,19 @@ export class TileRenderer {
   }
 
   isPageWarm(pageIndex: number): boolean {
-    return this.warmPageIndex === pageIndex;
+    return (
+      pageIndex === this.retainedPageIndex &&
+      this.isRetainedPageRendered &&
+      this.imagesByPageIndex.has(pageIndex)
+    );
   }
 
   /** Parses the page, and decodes it if it is a scan, so that the next zoom waits for neither. */
   async warmUpPage({ pageIndex, pageSize }: PagePlacement): Promise<void> {
     await this.listImages(pageIndex);
-    await this.renderAndDiscard(buildCenterPixelRequest(pageIndex, pageSize));
-    this.warmPageIndex = pageIndex;
+    if (!this.isRetainedPageRendered) {
+      await this.decodeImages(buildCenterPixelRequest(pageIndex, pageSize));
+    }
   }
 
   private async listImages(pageIndex: number): Promise<PageImage[]> {
@@ -63,17 +70,17 @@ export class TileRenderer {
 
   private async decodeJpeg2000(pageIndex: number, images: PageImage[]) {
     const request = buildJpeg2000Request(pageIndex, images);
-    if (!request || this.decodedPageIndex === pageIndex) {
+    const isRetained = pageIndex === this.retainedPageIndex;
+    if (!request || (isRetained && this.isRetainedJpeg2000Decoded)) {
       return;
     }
-    await this.renderAndDiscard(request);
-    if (pageIndex === this.retainedPageIndex) {
-      this.decodedPageIndex = pageIndex;
-    }
+    await this.decodeImages(request);
+    this.isRetainedJpeg2000Decoded ||= isRetained;
   }
 
-  private async renderAndDiscard(request: RenderRequest): Promise<void> {
-    const bitmap = await this.source.renderRegion(request);
+  /** Renders `request` only so that the source decodes and caches the images in its region. */
+  private async decodeImages(request: RenderRequest): Promise<void> {
+    const { bitmap } = await this.renderTile(request);
     bitmap.close();
   }
 }

@@ -1,11 +1,12 @@
 /** The built viewer page by itself, loaded from `file://` with the network off, as on a phone. */
 
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 import { expect, test } from '@playwright/test';
 import { getFileAccessLaunchOptions } from '../../dev/chromium';
 import { writePdf } from '../../dev/sampleDocuments/pdf';
 import { VIEWER_PAGE_PATH } from '../../viewer/buildViewer';
+import { writeImageGridPage, writeJpeg2000Page } from '../fixtures/imagePages';
 import { countPixels, waitUntilSharp } from '../support/viewer';
 
 const BLACK = [0, 0, 0];
@@ -32,30 +33,6 @@ function writeSquarePage(drawMore = _pdf => undefined) {
   return writePdf({ size: [390, 390], margin: 0 }, pdf => {
     pdf.rect(190, 190, 10, 10).fill('black');
     drawMore(pdf);
-  });
-}
-
-/** The image alternates black and white columns of one pixel. It is inside a form object. */
-async function writeJpeg2000Page() {
-  const content = await readFile('e2e/fixtures/stripes.jp2');
-  return writePdf({ size: [390, 390], margin: 0 }, pdf => {
-    const image = pdf.ref({
-      Subtype: 'Image',
-      Width: 2080,
-      Height: 2080,
-      ColorSpace: 'DeviceGray',
-      BitsPerComponent: 8,
-      Filter: 'JPXDecode',
-    });
-    image.end(content);
-    const form = pdf.ref({
-      Subtype: 'Form',
-      BBox: [0, 0, 390, 390],
-      Resources: { XObject: { Stripes: image } },
-    });
-    form.end('390 0 0 390 0 0 cm /Stripes Do');
-    pdf.page.xobjects.Scan = form;
-    pdf.addContent('/Scan Do');
   });
 }
 
@@ -194,6 +171,14 @@ test.describe('the viewer page from file:// with the network off @documents', ()
     await waitUntilSharp(page);
 
     expect(await countPixels(page, RED)).toBe(390 * 2000);
+  });
+
+  test('has no seams in the preview of a grid of images', async ({ page }) => {
+    await page.setViewportSize({ width: 1200, height: 1400 });
+
+    await openFile(page, await writeImageGridPage());
+
+    expect(await countPixels(page, BLACK)).toBe(900 * 900);
   });
 
   test('draws a JPEG 2000 scan at its full resolution', async ({ page }) => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { chooseTileSize } from '../../viewer/src/documents/chooseTileSize';
 import { getArea, splitRect } from '../../viewer/src/geometry';
-import { chooseTileSize } from '../../viewer/src/rendering/chooseTileSize';
 import { findUncoveredRect } from '../../viewer/src/rendering/findUncoveredRect';
 
 const LOGO = { width: 408, height: 408 };
@@ -24,7 +24,7 @@ describe('chooseTileSize', () => {
     ['a logo', [LOGO]],
     ['thin strips', Array(50).fill({ width: 3535, height: 94 })],
   ])('ignores %s', (_description, imageSizes) => {
-    expect(chooseTileSize(imageSizes)).toEqual(chooseTileSize([]));
+    expect(chooseTileSize(imageSizes)).toBeNull();
   });
 });
 

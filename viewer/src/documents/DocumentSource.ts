@@ -1,16 +1,14 @@
 import type { Bookmark } from '../../../src/services/viewer/messages';
 import type { Rect, Size } from '../geometry';
 
-/** Asks for `region` of a page that is scaled to `scaledSize`. Both are in whole device pixels. */
-export interface RenderRequest {
-  pageIndex: number;
+/** `region` of a page that is scaled to `scaledSize`. Both are in whole device pixels. */
+export interface PageRegion {
   scaledSize: Size;
   region: Rect;
 }
 
-/** An image on a page, with its size in its own pixels. */
-export interface PageImage extends Size {
-  isJpeg2000: boolean;
+export interface RenderRequest extends PageRegion {
+  pageIndex: number;
 }
 
 /** A part of a page's text, in UTF-16 code units. */
@@ -25,7 +23,10 @@ export interface DocumentSource {
   bookmarks: Bookmark[];
   /** Keeps this page parsed while others are in use. It replaces the page retained before. */
   retainPage(pageIndex: number): void;
-  listImages(pageIndex: number): Promise<PageImage[]>;
+  /** Parses the page, and decodes it if it is a scan. */
+  warmUpPage(pageIndex: number): Promise<void>;
+  /** The tile size that suits the page's images, or null if every size does. */
+  getTileSize(pageIndex: number): Promise<Size | null>;
   /** The caller closes the bitmap. */
   renderRegion(request: RenderRequest): Promise<ImageBitmap>;
   readText(pageIndex: number): Promise<string>;

@@ -1,5 +1,5 @@
 import { consumeBitmap } from '../dom';
-import { scaleToPixels } from '../geometry';
+import { findLargestSize, scaleToPixels } from '../geometry';
 import type { DocumentSource, RenderRequest } from './DocumentSource';
 import { createWhitePixels, overlayPixels } from './overlayPixels';
 
@@ -9,6 +9,8 @@ export function compareDocuments(
   newer: DocumentSource,
 ): DocumentSource {
   const removedPageSizes = older.pageSizes.slice(newer.pageSizes.length);
+  const listSources = (pageIndex: number) =>
+    [older, newer].filter(source => pageIndex < source.pageSizes.length);
   return {
     ...newer,
     pageSizes: [...newer.pageSizes, ...removedPageSizes],
@@ -16,13 +18,16 @@ export function compareDocuments(
       older.retainPage(pageIndex);
       newer.retainPage(pageIndex);
     },
-    async listImages(pageIndex) {
-      const imageLists = await Promise.all(
-        [older, newer]
-          .filter(source => pageIndex < source.pageSizes.length)
-          .map(source => source.listImages(pageIndex)),
+    async warmUpPage(pageIndex) {
+      await Promise.all(
+        listSources(pageIndex).map(source => source.warmUpPage(pageIndex)),
       );
-      return imageLists.flat();
+    },
+    async getTileSize(pageIndex) {
+      const tileSizes = await Promise.all(
+        listSources(pageIndex).map(source => source.getTileSize(pageIndex)),
+      );
+      return findLargestSize(tileSizes.filter(size => size !== null)) ?? null;
     },
     async renderRegion(request) {
       const [olderPixels, newerPixels] = await Promise.all([

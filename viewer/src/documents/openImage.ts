@@ -1,4 +1,5 @@
 import { withCanvas } from '../dom';
+import { chooseTileSize } from './chooseTileSize';
 import type { DocumentSource, RenderRequest } from './DocumentSource';
 import { readFile } from './readFile';
 
@@ -17,7 +18,8 @@ export async function openImage(uri: string): Promise<DocumentSource> {
     pageSizes: [size],
     bookmarks: [],
     retainPage: () => undefined,
-    listImages: async () => [{ ...size, isJpeg2000: false }],
+    warmUpPage: async () => undefined,
+    getTileSize: async () => chooseTileSize([size]),
     renderRegion: request => renderImageRegion(image, request),
     readText: async () => '',
     locateText: async () => [],

@@ -180,7 +180,7 @@ export class RenderScheduler {
     const { pageIndex } = page;
     return this.renderer.isPageWarm(pageIndex)
       ? null
-      : { pageIndex, run: () => this.renderer.warmUpPage(page) };
+      : { pageIndex, run: () => this.renderer.warmUpPage(pageIndex) };
   }
 
   private buildViewRequest(page: PagePlacement): RenderRequest | null {

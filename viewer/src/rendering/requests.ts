@@ -1,13 +1,11 @@
-import type { PageImage, RenderRequest } from '../documents/DocumentSource';
+import type { RenderRequest } from '../documents/DocumentSource';
 import {
   expandRect,
-  findLargestSize,
   getArea,
   getBoundingRect,
   getCorners,
   intersectRects,
   scaleRect,
-  scaleSize,
   scaleToPixels,
   toRect,
   type Rect,
@@ -16,8 +14,6 @@ import {
 import { toPagePoint, type PagePlacement } from '../viewport/placement';
 
 const MAX_PREVIEW_PIXELS = 2_500_000;
-/** An A0 sheet at 150 dpi. Decoding in colour needs about 16 bytes for each pixel. */
-const MAX_JPEG_2000_PIXELS = 36_000_000;
 /** Covers the rounding of a page's origin and size to device pixels. */
 const ROUNDING_ALLOWANCE_PIXELS = 2;
 
@@ -63,35 +59,6 @@ export function buildDetailRequest(
     expandRect(roundedRect, ROUNDING_ALLOWANCE_PIXELS),
   );
   return region && { pageIndex: page.pageIndex, scaledSize, region };
-}
-
-export function buildCenterPixelRequest(
-  pageIndex: number,
-  pageSize: Size,
-): RenderRequest {
-  const scaledSize = scaleToPixels(pageSize, 1);
-  const x = Math.floor(scaledSize.width / 2);
-  const y = Math.floor(scaledSize.height / 2);
-  return { pageIndex, scaledSize, region: { x, y, width: 1, height: 1 } };
-}
-
-/**
- * PDFium decodes a JPEG 2000 image at the resolution of the bitmap, whatever the zoom. This request
- * is one row as wide as the image, so the image is decoded in full, and later tiles reuse it.
- */
-export function buildJpeg2000Request(
-  pageIndex: number,
-  images: PageImage[],
-): RenderRequest | null {
-  let size = findLargestSize<Size>(images.filter(image => image.isJpeg2000));
-  if (!size) {
-    return null;
-  }
-  while (getArea(size) > MAX_JPEG_2000_PIXELS) {
-    size = scaleSize(size, 1 / 2);
-  }
-  const scaledSize = { width: Math.max(Math.floor(size.width), 1), height: 1 };
-  return { pageIndex, scaledSize, region: toRect(scaledSize) };
 }
 
 export function hasSameScale(

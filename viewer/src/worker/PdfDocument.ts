@@ -1,16 +1,11 @@
 import { transfer } from 'comlink';
 import type { Bookmark } from '../../../src/services/viewer/messages';
-import type {
-  PageImage,
-  RenderRequest,
-  TextRange,
-} from '../documents/DocumentSource';
+import type { RenderRequest, TextRange } from '../documents/DocumentSource';
 import type { Rect, Size } from '../geometry';
 import { readBookmarks } from './bookmarks';
-import { listPageImages } from './pageImages';
 import { locatePageText, readPageText } from './pageText';
 import { allocateBuffer, withBuffer, type Pdfium } from './pdfium';
-import { renderPageRegion } from './renderPageRegion';
+import { PdfPage } from './PdfPage';
 
 const FS_SIZEF_BYTES = 8;
 /** A4, for a page so damaged that it has no size. */
@@ -20,7 +15,7 @@ const FALLBACK_PAGE_SIZE = { width: 595, height: 842 };
 export class PdfDocument {
   private readonly handle: number;
   /** A parsed drawing can take over 100 MB, so these are the retained page and at most one other. */
-  private readonly openPagesByIndex = new Map<number, number>();
+  private readonly openPagesByIndex = new Map<number, PdfPage>();
   private retainedPageIndex: number | null = null;
   private readonly textsByPageIndex = new Map<number, string>();
 
@@ -61,14 +56,18 @@ export class PdfDocument {
     this.closeUnretainedPages();
   }
 
-  listImages(pageIndex: number): PageImage[] {
-    return listPageImages(this.api, this.loadPage(pageIndex));
+  warmUpPage(pageIndex: number): void {
+    this.loadPage(pageIndex).warmUpImageCache();
+  }
+
+  getTileSize(pageIndex: number): Size | null {
+    return this.loadPage(pageIndex).getTileSize();
   }
 
   async renderRegion(request: RenderRequest): Promise<ImageBitmap> {
     const page = this.loadPage(request.pageIndex);
-    const bitmap = await renderPageRegion(this.api, page, request, {
-      cachesAllImages: request.pageIndex === this.retainedPageIndex,
+    const bitmap = await page.renderRegion(request, {
+      isRetained: request.pageIndex === this.retainedPageIndex,
     });
     return transfer(bitmap, [bitmap]);
   }
@@ -76,33 +75,30 @@ export class PdfDocument {
   readText(pageIndex: number): string {
     const text =
       this.textsByPageIndex.get(pageIndex) ??
-      readPageText(this.api, this.loadPage(pageIndex));
+      readPageText(this.api, this.loadPage(pageIndex).handle);
     this.textsByPageIndex.set(pageIndex, text);
     return text;
   }
 
   locateText(pageIndex: number, ranges: TextRange[]): Rect[][] {
-    return locatePageText(this.api, this.loadPage(pageIndex), ranges);
+    return locatePageText(this.api, this.loadPage(pageIndex).handle, ranges);
   }
 
-  private loadPage(pageIndex: number): number {
+  private loadPage(pageIndex: number): PdfPage {
     const openPage = this.openPagesByIndex.get(pageIndex);
     if (openPage) {
       return openPage;
     }
     this.closeUnretainedPages();
-    const handle = this.api.FPDF_LoadPage(this.handle, pageIndex);
-    if (!handle) {
-      throw new Error(`FPDF_LoadPage failed for pageIndex ${pageIndex}`);
-    }
-    this.openPagesByIndex.set(pageIndex, handle);
-    return handle;
+    const page = new PdfPage(this.api, this.handle, pageIndex);
+    this.openPagesByIndex.set(pageIndex, page);
+    return page;
   }
 
   private closeUnretainedPages(): void {
     for (const [pageIndex, page] of this.openPagesByIndex) {
       if (pageIndex !== this.retainedPageIndex) {
-        this.api.FPDF_ClosePage(page);
+        page.closePage();
         this.openPagesByIndex.delete(pageIndex);
       }
     }

@@ -1,30 +1,37 @@
-import type { PageImage } from '../documents/DocumentSource';
 import type { Size } from '../geometry';
 import { INT_BYTES, withBuffer, type Pdfium } from './pdfium';
 
 const FPDF_PAGEOBJ_IMAGE = 3;
 const FPDF_PAGEOBJ_FORM = 5;
 
+/** An image on a page, with its size in its own pixels. */
+export interface PageImage extends Size {
+  isJpeg2000: boolean;
+}
+
 /** Includes the images inside form objects. */
 export function listPageImages(api: Pdfium, page: number): PageImage[] {
+  // These run for each of a drawing's many objects, and are six times faster than `api`'s wrappers.
+  const { FPDFPage_GetObject, FPDFFormObj_GetObject, FPDFPageObj_GetType } =
+    api.pdfium.wasmExports;
   const images: PageImage[] = [];
 
   function visitObject(object: number) {
-    const type = api.FPDFPageObj_GetType(object);
+    const type = FPDFPageObj_GetType(object);
     if (type === FPDF_PAGEOBJ_IMAGE) {
       const isJpeg2000 = readLastFilter(api, object) === 'JPXDecode';
       images.push({ ...readImageSize(api, object), isJpeg2000 });
     } else if (type === FPDF_PAGEOBJ_FORM) {
       const childCount = api.FPDFFormObj_CountObjects(object);
       for (let index = 0; index < childCount; index++) {
-        visitObject(api.FPDFFormObj_GetObject(object, index));
+        visitObject(FPDFFormObj_GetObject(object, index));
       }
     }
   }
 
   const objectCount = api.FPDFPage_CountObjects(page);
   for (let index = 0; index < objectCount; index++) {
-    visitObject(api.FPDFPage_GetObject(page, index));
+    visitObject(FPDFPage_GetObject(page, index));
   }
   return images;
 }

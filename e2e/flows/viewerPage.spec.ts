@@ -10,6 +10,7 @@ import { writeImageGridPage, writeJpeg2000Page } from '../fixtures/imagePages';
 import { countPixels, waitUntilSharp } from '../support/viewer';
 
 const BLACK = [0, 0, 0];
+const WHITE = [255, 255, 255];
 const RED = [255, 0, 0];
 
 test.use({
@@ -132,6 +133,13 @@ test.describe('the viewer page from file:// with the network off @documents', ()
     });
 
     expect(await countPixels(page, RED)).toBe(390 * 195);
+  });
+
+  test('draws an empty page', async ({ page }) => {
+    await openFile(page, await writePdf({ size: [390, 390] }, () => undefined));
+
+    expect(await countPixels(page, WHITE)).toBe(390 * 390);
+    expect(await getLastEvent(page, 'pageFailed')).toBeUndefined();
   });
 
   test('draws markups', async ({ page }) => {

@@ -3,10 +3,11 @@
 import { readFile } from 'node:fs/promises';
 import { mock } from 'node:test';
 import { expect, test } from '@playwright/test';
-import { writeImageGridPage, writeJpeg2000Page } from '../fixtures/imagePages';
+import { writeGroundFloorPlan } from '../../dev/sampleDocuments';
 import { buildJpeg2000Region } from '../../viewer/src/worker/jpeg2000';
 import { PdfDocument } from '../../viewer/src/worker/PdfDocument';
 import { loadPdfium } from '../../viewer/src/worker/pdfium';
+import { writeImageGridPage, writeJpeg2000Page } from '../fixtures/imagePages';
 
 const PREVIEW_SIZE = { width: 1200, height: 1200 };
 const DETAIL_SIZE = { width: 300, height: 200 };
@@ -31,6 +32,7 @@ async function openDocument(content) {
   );
   const createBitmap = mock.method(api, 'FPDFBitmap_CreateEx');
   return {
+    api,
     pdf: new PdfDocument(api, content),
     listBitmapSizes: () =>
       createBitmap.mock.calls.map(({ arguments: [width, height] }) => ({
@@ -63,6 +65,16 @@ test.describe('the preview of a grid of images @documents', () => {
 
     expect(listBitmapSizes()).toEqual([PREVIEW_SIZE]);
   });
+});
+
+test('the preview of a vector drawing does not wait for its image list @documents', async () => {
+  const { api, pdf } = await openDocument(await writeGroundFloorPlan('B'));
+  const getObject = mock.method(api, 'FPDFPage_GetObject');
+  pdf.retainPage(0);
+
+  await pdf.renderRegion(PREVIEW_REQUEST);
+
+  expect(getObject.mock.callCount()).toBe(1);
 });
 
 test.describe('a JPEG 2000 scan @documents', () => {

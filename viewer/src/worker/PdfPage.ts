@@ -2,7 +2,7 @@ import { chooseTileSize } from '../documents/chooseTileSize';
 import type { PageRegion } from '../documents/DocumentSource';
 import { getArea, type Size } from '../geometry';
 import { buildJpeg2000Region } from './jpeg2000';
-import { listPageImages, type PageImage } from './pageImages';
+import { listPageImages, startsWithImage, type PageImage } from './pageImages';
 import type { Pdfium } from './pdfium';
 import { renderPageRegion } from './renderPageRegion';
 
@@ -43,7 +43,8 @@ export class PdfPage {
     }
     this.isRendered = true;
     // Tiles fill the image cache, which on a page that is about to close only raises peak memory.
-    const tileSize = isRetained ? this.getTileSize() : null;
+    const isTiled = isRetained && startsWithImage(this.api, this.handle);
+    const tileSize = isTiled ? this.getTileSize() : null;
     return renderPageRegion(this.api, this.handle, request, {
       tileSize: tileSize ?? request.region,
       cachesAllImages: isRetained,

@@ -9,29 +9,32 @@ export interface PageImage extends Size {
   isJpeg2000: boolean;
 }
 
-/** Includes the images inside form objects. */
+/** True for a view that was printed as a grid of images, which lie beneath its lines and text. */
+export function startsWithImage(api: Pdfium, page: number): boolean {
+  const firstObject = api.FPDFPage_GetObject(page, 0);
+  return api.FPDFPageObj_GetType(firstObject) === FPDF_PAGEOBJ_IMAGE;
+}
+
+/** Visits every object, also inside form objects, which is slow on a dense vector drawing. */
 export function listPageImages(api: Pdfium, page: number): PageImage[] {
-  // These run for each of a drawing's many objects, and are six times faster than `api`'s wrappers.
-  const { FPDFPage_GetObject, FPDFFormObj_GetObject, FPDFPageObj_GetType } =
-    api.pdfium.wasmExports;
   const images: PageImage[] = [];
 
   function visitObject(object: number) {
-    const type = FPDFPageObj_GetType(object);
+    const type = api.FPDFPageObj_GetType(object);
     if (type === FPDF_PAGEOBJ_IMAGE) {
       const isJpeg2000 = readLastFilter(api, object) === 'JPXDecode';
       images.push({ ...readImageSize(api, object), isJpeg2000 });
     } else if (type === FPDF_PAGEOBJ_FORM) {
       const childCount = api.FPDFFormObj_CountObjects(object);
       for (let index = 0; index < childCount; index++) {
-        visitObject(FPDFFormObj_GetObject(object, index));
+        visitObject(api.FPDFFormObj_GetObject(object, index));
       }
     }
   }
 
   const objectCount = api.FPDFPage_CountObjects(page);
   for (let index = 0; index < objectCount; index++) {
-    visitObject(FPDFPage_GetObject(page, index));
+    visitObject(api.FPDFPage_GetObject(page, index));
   }
   return images;
 }

@@ -1,23 +1,14 @@
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 
 /** PDFium's C API. Handles and pointers are offsets into the WebAssembly heap, and 0 is null. */
-export type Pdfium = WrappedPdfiumModule & {
-  pdfium: { wasmExports: PageObjectExports };
-};
-
-/** WebAssembly exports that the library's type for `wasmExports` omits. */
-interface PageObjectExports {
-  FPDFPage_GetObject: (page: number, index: number) => number;
-  FPDFFormObj_GetObject: (form: number, index: number) => number;
-  FPDFPageObj_GetType: (object: number) => number;
-}
+export type Pdfium = WrappedPdfiumModule;
 
 export const INT_BYTES = 4;
 
 export async function loadPdfium(wasmBinary: ArrayBuffer): Promise<Pdfium> {
   const api = await init({ wasmBinary });
   api.PDFiumExt_Init();
-  return api as Pdfium;
+  return api;
 }
 
 export function allocateBuffer(api: Pdfium, byteCount: number): number {

@@ -1,4 +1,4 @@
-/** The worker's code on the real PDFium, in Node. Each test checks the bitmaps that PDFium draws. */
+/** The worker's code on the real PDFium, in Node. */
 
 import { readFile } from 'node:fs/promises';
 import { mock } from 'node:test';

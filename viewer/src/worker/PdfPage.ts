@@ -38,11 +38,12 @@ export class PdfPage {
     { isRetained }: { isRetained: boolean },
   ): Promise<ImageBitmap> {
     const isWholePage = getArea(request.region) >= getArea(request.scaledSize);
-    if (!isWholePage) {
+    if (!isWholePage && !this.isJpeg2000Decoded) {
       this.decodeJpeg2000();
     }
     this.isRendered = true;
     // Tiles fill the image cache, which on a page that is about to close only raises peak memory.
+    // `startsWithImage` keeps `listPageImages` from delaying the preview of a vector drawing.
     const isTiled = isRetained && startsWithImage(this.api, this.handle);
     const tileSize = isTiled ? this.getTileSize() : null;
     return renderPageRegion(this.api, this.handle, request, {
@@ -70,10 +71,10 @@ export class PdfPage {
 
   private decodeJpeg2000(): void {
     const row = buildJpeg2000Region(this.listImages());
-    if (row && !this.isJpeg2000Decoded) {
-      this.isJpeg2000Decoded = true;
+    if (row) {
       this.decodeImages(row);
     }
+    this.isJpeg2000Decoded = true;
   }
 
   /** Renders `request` only so that PDFium decodes and caches the images in its region. */
